@@ -1,0 +1,74 @@
+import {
+  catalogSuggestionsSchema,
+  HEADERS,
+  listingSchema,
+  quotaSchema,
+  rankingsSchema,
+  rateTableSchema,
+  reportSchema,
+  valuationSchema,
+} from '@tagworth/contract';
+import type { AxiosRequestConfig } from 'axios';
+import { z } from 'zod';
+import type { ApiClient, Backend, Caller, UploadOptions } from '../types/api';
+import type { PhotoUpload } from '../types/device';
+import { createHttpTransport } from './httpTransport';
+
+const HEALTH_TIMEOUT_MS = 5_000;
+
+const ignoredBodySchema = z.unknown().transform(() => undefined);
+
+function createUploadConfig(
+  url: string,
+  photo: PhotoUpload,
+  { idempotencyKey, signal, onProgress }: UploadOptions,
+): AxiosRequestConfig {
+  const data = new FormData();
+  // React Native's FormData accepts a file descriptor where the DOM's type declares a Blob.
+  data.append('photo', photo as Blob);
+  return {
+    method: 'POST',
+    url,
+    data,
+    signal,
+    // Android rejects the body unless the type is set; the platform appends the boundary.
+    headers: { 'Content-Type': 'multipart/form-data', [HEADERS.idempotencyKey]: idempotencyKey },
+    onUploadProgress: event => onProgress?.(event.progress ?? 0),
+  };
+}
+
+function createHttpClient(baseUrl: string, getCaller: () => Caller): ApiClient {
+  const send = createHttpTransport(baseUrl, getCaller);
+  return {
+    createValuation: (photo, options) =>
+      send(createUploadConfig('/valuations', photo, options), valuationSchema),
+    createDemoValuation: () => send({ method: 'POST', url: '/valuations/demo' }, valuationSchema),
+    addCloseUp: (valuationId, photo, options) =>
+      send(
+        createUploadConfig(`/valuations/${valuationId}/photos`, photo, options),
+        valuationSchema,
+      ),
+    repriceValuation: data =>
+      send({ method: 'POST', url: '/valuations/reprice', data }, valuationSchema),
+    deleteScan: id => send({ method: 'DELETE', url: `/valuations/${id}` }, ignoredBodySchema),
+    createListing: data => send({ method: 'POST', url: '/listings', data }, listingSchema),
+    rankMarketplaces: data => send({ method: 'POST', url: '/rankings', data }, rankingsSchema),
+    createReport: data => send({ method: 'POST', url: '/reports', data }, reportSchema),
+    deleteDeviceData: () =>
+      send({ method: 'DELETE', url: '/devices/me/reports' }, ignoredBodySchema),
+    getQuota: () => send({ url: '/devices/me/quota' }, quotaSchema),
+    getRates: () => send({ url: '/rates' }, rateTableSchema),
+    searchCatalog: params => send({ url: '/catalog', params }, catalogSuggestionsSchema),
+    checkHealth: () => send({ url: '/health', timeout: HEALTH_TIMEOUT_MS }, ignoredBodySchema),
+    resolveUrl: path => `${baseUrl}${path}`,
+  };
+}
+
+export function createHttpBackend(baseUrl: string): Backend {
+  const normalizedUrl = baseUrl.replace(/\/+$/, '');
+  return {
+    id: 'server',
+    name: 'Tagworth server',
+    createClient: getCaller => createHttpClient(normalizedUrl, getCaller),
+  };
+}
