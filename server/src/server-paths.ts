@@ -8,3 +8,8 @@ export const DATA_DIRECTORY = path.join(SERVER_DIRECTORY, 'data');
 export function resolveUserPath(userPath: string): string {
   return path.resolve(process.env.INIT_CWD ?? '', userPath);
 }
+
+/** Worker entries sit beside this module: as TypeScript in src/, and as bundles in dist/. */
+export function resolveWorkerPath(entryName: string): string {
+  return path.join(__dirname, entryName + path.extname(__filename));
+}

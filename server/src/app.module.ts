@@ -1,0 +1,29 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import { ScheduleModule } from '@nestjs/schedule';
+import { CatalogModule } from './catalog/catalog.module';
+import { ConfigModule } from './config/config.module';
+import type { Settings } from './config/settings';
+import { DatabaseModule } from './database/database.module';
+import { DevicesModule } from './devices/devices.module';
+import { HealthController } from './health/health.controller';
+import { QuotaModule } from './quota/quota.module';
+import { RatesModule } from './rates/rates.module';
+import { ValuationsModule } from './valuations/valuations.module';
+
+@Module({
+  imports: [
+    ScheduleModule.forRoot(),
+    CatalogModule,
+    DatabaseModule,
+    DevicesModule,
+    QuotaModule,
+    RatesModule,
+    ValuationsModule,
+  ],
+  controllers: [HealthController],
+})
+export class AppModule {
+  static forRoot(settings: Settings): DynamicModule {
+    return { module: AppModule, imports: [ConfigModule.forRoot(settings)] };
+  }
+}
