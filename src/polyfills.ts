@@ -1,3 +1,4 @@
-// Entry points import this file first. Hermes has no Intl.PluralRules, and without it i18next
-// silently selects the wrong plural form.
+// The phone entry points import this file first. Hermes has neither `crypto.getRandomValues`,
+// which UUIDs need, nor `Intl.PluralRules`, without which i18next selects the wrong plural form.
+import 'react-native-get-random-values';
 import 'intl-pluralrules';
