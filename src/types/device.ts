@@ -42,7 +42,10 @@ export type PhotoUpload = { uri: string; name: string; type: string } | Blob;
 
 /** Photos are addressed by relative name, because iOS moves the app's container on updates. */
 export interface PhotoStore {
-  /** Copies a photo into the app's own directory, upright and at most `PHOTO_LONG_EDGE` pixels long. */
+  /**
+   * Copies a camera or library photo into the app's own directory.
+   * The copy displays upright and is at most `PHOTO_LONG_EDGE` pixels long.
+   */
   savePhoto(sourceUri: string, photoName: string): Promise<void>;
   getPhotoUri(photoName: string): Promise<string>;
   createUpload(photoName: string): Promise<PhotoUpload>;
@@ -72,7 +75,7 @@ export interface Clipboard {
 export interface FileCache {
   /** Resolves to the cached file's URI, and rejects on an HTTP error status. */
   downloadFile(url: string, fileName: string): Promise<string>;
-  /** Renders `view` to a PNG file and resolves to its URI. */
+  /** Renders `view`, which needs `collapsable={false}` on Android, to a PNG file and resolves to its URI. */
   captureView(view: View): Promise<string>;
 }
 
@@ -101,7 +104,10 @@ export type GradientProps = PropsWithChildren<{
   style?: StyleProp<ViewStyle>;
 }>;
 
-/** Dates are calendar dates (`yyyy-MM-dd`) with no time zone. Mounting the picker opens it. */
+/**
+ * Dates are calendar dates (`yyyy-MM-dd`) with no time zone. Mounting the picker opens it:
+ * a dialog on Android, and on iOS an inline calendar that never calls `onDismiss`.
+ */
 export interface DatePickerProps {
   value: string;
   minimumDate: string;

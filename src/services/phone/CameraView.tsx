@@ -1,0 +1,82 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { View } from 'react-native';
+import {
+  Camera,
+  type CameraDevice,
+  type CameraPhotoOutput,
+  CommonResolutions,
+  getDefaultCameraDevice,
+  usePhotoOutput,
+} from 'react-native-vision-camera';
+import type { CameraViewProps } from '../../types/device';
+import { saveDownscaledJpeg } from './photoEncoding';
+
+async function takePhoto(photoOutput: CameraPhotoOutput): Promise<string> {
+  const photo = await photoOutput.capturePhoto({ flashMode: 'off' }, {});
+  // `toImageAsync` applies the capture orientation. Both objects hold large native buffers.
+  const image = await photo.toImageAsync().finally(() => photo.dispose());
+  return saveDownscaledJpeg(image).finally(() => image.dispose());
+}
+
+/** `useCameraDevice` returns undefined both while loading and without a camera, so it cannot report the latter. */
+async function getBackCamera(): Promise<CameraDevice> {
+  const device = await getDefaultCameraDevice('back');
+  if (!device) {
+    throw new Error('No camera device exists at position "back"');
+  }
+  return device;
+}
+
+export const CameraView = ({
+  ref,
+  isActive,
+  isTorchOn,
+  onReady,
+  onError,
+  style,
+}: CameraViewProps) => {
+  const [device, setDevice] = useState<CameraDevice>();
+  const [isRunning, setIsRunning] = useState(false);
+  const photoOutput = usePhotoOutput({
+    // Less than twice PHOTO_LONG_EDGE, so Android's bilinear downscaling does not alias label text.
+    targetResolution: CommonResolutions.QHD_4_3,
+    containerFormat: 'jpeg',
+  });
+
+  const reportError = useEffectEvent(onError);
+  useEffect(() => {
+    getBackCamera().then(setDevice, error => reportError(error));
+  }, []);
+
+  useImperativeHandle(ref, () => ({ takePhoto: () => takePhoto(photoOutput) }), [photoOutput]);
+
+  if (!device) {
+    return <View style={style} />;
+  }
+
+  const handleStarted = () => {
+    setIsRunning(true);
+    onReady({ hasTorch: device.hasTorch });
+  };
+
+  // Android rejects any torch mode, even `off`, when the camera is stopped or has no torch.
+  const canSetTorch = isActive && isRunning && device.hasTorch;
+  const torchMode = isTorchOn ? 'on' : 'off';
+
+  return (
+    <Camera
+      style={style}
+      device={device}
+      outputs={[photoOutput]}
+      isActive={isActive}
+      torchMode={canSetTorch ? torchMode : undefined}
+      // Android's default SurfaceView ignores rounded corners and screen transitions.
+      implementationMode="compatible"
+      enableNativeTapToFocusGesture
+      enableNativeZoomGesture
+      onStarted={handleStarted}
+      onStopped={() => setIsRunning(false)}
+      onError={onError}
+    />
+  );
+};

@@ -1,0 +1,34 @@
+import { PHOTO_LONG_EDGE } from '@tagworth/contract';
+import type { ImageLibraryOptions, ImagePickerResponse } from 'react-native-image-picker';
+import type { PhotoLibrary } from '../../types/device';
+import { JPEG_QUALITY } from './photoEncoding';
+
+const PICKER_OPTIONS: ImageLibraryOptions = {
+  mediaType: 'photo',
+  maxWidth: PHOTO_LONG_EDGE,
+  maxHeight: PHOTO_LONG_EDGE,
+  // A quality below 1 also makes the picker convert HEIC to JPEG.
+  quality: JPEG_QUALITY,
+};
+
+export function createPhotoLibrary(
+  launchPicker: (options: ImageLibraryOptions) => Promise<ImagePickerResponse>,
+): PhotoLibrary {
+  return {
+    async pickPhoto() {
+      // The picker reports failures in its response and never rejects.
+      const { didCancel, errorCode, errorMessage, assets } = await launchPicker(PICKER_OPTIONS);
+      if (didCancel) {
+        return { status: 'canceled' };
+      }
+      if (errorCode === 'permission') {
+        return { status: 'denied' };
+      }
+      const uri = assets?.[0]?.uri;
+      if (!uri) {
+        throw new Error(`Image picker failed: ${errorMessage ?? errorCode ?? 'no asset URI'}`);
+      }
+      return { status: 'picked', uri };
+    },
+  };
+}
