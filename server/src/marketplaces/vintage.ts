@@ -13,10 +13,13 @@ function parseLatestYear(yearText: string): number | null {
   return years.length > 0 ? Math.max(...years) : null;
 }
 
+export function hasVintageYear(facts: Facts): boolean {
+  const year = parseLatestYear(facts.year ?? '');
+  return year !== null && new Date().getFullYear() - year >= MIN_VINTAGE_AGE_YEARS;
+}
+
 /** The seller's `year` decides; without one, the type's `vintage` flag does. */
 export function isVintage(type: CatalogType, facts: Facts): boolean {
-  const year = parseLatestYear(facts.year ?? '');
-  return year === null
-    ? type.flags.includes('vintage')
-    : new Date().getFullYear() - year >= MIN_VINTAGE_AGE_YEARS;
+  const hasYear = parseLatestYear(facts.year ?? '') !== null;
+  return hasYear ? hasVintageYear(facts) : type.flags.includes('vintage');
 }

@@ -1,0 +1,55 @@
+import { getDefaultAskingPrice, type ListingRequest } from '@tagworth/contract';
+import type { Catalog } from '../../catalog/catalog';
+import type { CatalogType } from '../../catalog/catalog-entries';
+import { hasVintageYear } from '../../marketplaces/vintage';
+import { MARKETPLACE_FORMATS } from '../marketplace-formats';
+import type { ListingContent } from './listing-content';
+import { selectDetails } from './select-details';
+import { selectIdentity } from './select-identity';
+import { selectNote, selectTerms } from './select-terms';
+import { cleanSellerText, isEmptyAnswer, joinLines } from './seller-text';
+import { getTypeTraits } from './type-traits';
+
+function selectPrice(request: ListingRequest, type: CatalogType, rate: number): number | null {
+  const { item, style, price } = request;
+  // Covers an item that was sent without its valuation's `cautions`.
+  const isValueHidden = type.flags.includes('hidden_value') && !item.model;
+  return price ?? (isValueHidden ? null : getDefaultAskingPrice(item, style, rate));
+}
+
+/** Step 1: selects what the listing states. Every value comes from the request or the catalog. */
+export function selectContent(
+  request: ListingRequest,
+  catalog: Catalog,
+  rate: number,
+): ListingContent {
+  const { item, marketplace, profile } = request;
+  const { facts } = item;
+  const format = MARKETPLACE_FORMATS[marketplace];
+  const itemType = catalog.resolveType(item.itemType, item.category);
+  const type = catalog.getType(format.typeReplacements?.[itemType.id] ?? itemType.id);
+  const { usage, topic, unmeasuredTopic = topic } = getTypeTraits(type);
+
+  const price = selectPrice(request, type, rate);
+  const flaws = joinLines(cleanSellerText(facts.flaws, marketplace), '; ');
+  const isRegularSeller =
+    profile.categories.includes(item.category) && profile.marketplaces.includes(marketplace);
+
+  return {
+    type,
+    ...selectIdentity(item, type, catalog, marketplace),
+    quantity: item.quantity,
+    isVintage: hasVintageYear(facts),
+    usage,
+    condition: item.condition,
+    fault: facts.working === 'partly' || facts.working === 'no' ? facts.working : null,
+    damage: facts.damage ?? null,
+    flaws: isEmptyAnswer(flaws) ? '' : flaws,
+    details: selectDetails(facts, type, catalog, marketplace),
+    price,
+    topic: facts.measurements ? topic : unmeasuredTopic,
+    invitesFollowers: isRegularSeller && format.hasFollowers === true,
+    terms: selectTerms(profile.terms, type, marketplace, price),
+    note: selectNote(profile.terms, marketplace),
+  };
+}

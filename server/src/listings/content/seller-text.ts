@@ -1,0 +1,52 @@
+import { type Marketplace, sanitizeDescription } from '@tagworth/contract';
+
+// Control characters other than line breaks and tabs, zero-width spaces and bidirectional overrides.
+const INVISIBLE_CHARACTERS =
+  /(?![\n\t])\p{Cc}|[\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/gu;
+const LINK_OR_EMAIL = /(?:https?:\/\/|www\.)[!-~]+|[\w.+-]+@[\w-]+(?:\.[\w-]+)+/gi;
+// Requires a country code or separators, so that an ISBN or a part number does not match.
+const PHONE_NUMBER = /\+\d[\d ().-]{7,}\d|(?<![\w-])\(?\d{3}\)?[ .-]\d{3,4}[ .-]\d{4}(?![\w-])/g;
+
+// Answers that mean "nothing to state", in the 12 languages.
+// prettier-ignore
+const EMPTY_ANSWERS = new Set([
+  'n/a', 'na', 'no', 'none', 'nothing', 'unknown', 'not sure', "don't know", 'idk', 'tbd', 'null',
+  'undefined', 'no flaws', 'unbranded', 'no brand', 'generic', 'ninguno', 'ninguna', 'nada',
+  'desconocido', 'sin marca', 'aucun', 'aucune', 'rien', 'inconnu', 'sans marque', 'keine', 'nein',
+  'unbekannt', 'ohne marke', 'nessuno', 'nessuna', 'sconosciuto', 'senza marca', 'nenhum',
+  'nenhuma', 'não', 'sem marca', 'geen', 'onbekend', 'merkloos', 'brak', 'nie', 'bez marki', 'yok',
+  'bilinmiyor', 'markasız', 'なし', '特になし', '不明', 'ノーブランド', '없음', '모름', '无', '没有', '未知',
+]);
+
+export function isEmptyAnswer(text: string): boolean {
+  return EMPTY_ANSWERS.has(
+    text
+      .toLowerCase()
+      .replace(/[.!。]+$/, '')
+      .replace('’', "'"),
+  );
+}
+
+/** For the seller's note, where any run of nine digits is a phone or account number. */
+export function hasContactDetails(text: string): boolean {
+  return text.search(LINK_OR_EMAIL) >= 0 || /\d(?:[ ().-]{0,2}\d){8}/.test(text);
+}
+
+/** Removes what no listing may contain, and keeps line breaks. Returns '' when only punctuation remains. */
+export function cleanSellerText(text: string | undefined, marketplace: Marketplace): string {
+  const cleanText = sanitizeDescription(text ?? '', marketplace)
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(LINK_OR_EMAIL, '')
+    .replace(PHONE_NUMBER, '')
+    .replace(/\s+/g, spaces => (spaces.includes('\n') ? '\n' : ' '))
+    .trim();
+  return /[\p{L}\p{N}\p{S}]/u.test(cleanText) ? cleanText : '';
+}
+
+/** Joins the lines of a typed list into one line. */
+export function joinLines(text: string, separator: string): string {
+  return text
+    .replace(/^[-*•] /gm, '')
+    .replace(/(?<=[.,;:!?。、])\n/g, ' ')
+    .replace(/\n/g, separator);
+}

@@ -1,0 +1,188 @@
+import type { CatalogType } from '../../catalog/catalog-entries';
+import type { TypeGroup } from '../../catalog/type-groups';
+import type { SizeKind, Topic, Usage, WorkingStatus } from './listing-content';
+
+/** How listings speak of a kind of item. */
+export interface TypeTraits {
+  usage: Usage;
+  /** The topic to offer, and its replacement while the seller has given no measurements. */
+  topic: Topic;
+  unmeasuredTopic?: Topic;
+  size: SizeKind;
+  material: 'material' | 'medium';
+  measurements: 'measurements' | 'dimensions';
+  year: 'year' | 'publicationYear';
+  author: 'author' | 'artist';
+  working: WorkingStatus;
+  /**
+   * `ignored`: the color in the photo is only the cover's or the box's.
+   * `metallic`: "gold" or "silver" beside the name would be read as the metal.
+   */
+  color: 'stated' | 'ignored' | 'metallic';
+  /** Buyers know these by model alone: "iPhone 13", not "iPhone 13 smartphone". */
+  isKnownByModel?: boolean;
+}
+
+const GOODS: TypeTraits = {
+  usage: 'used',
+  topic: 'photos',
+  size: 'objectSize',
+  material: 'material',
+  measurements: 'dimensions',
+  year: 'year',
+  author: 'artist',
+  working: 'works',
+  color: 'stated',
+};
+const WORN: TypeTraits = { ...GOODS, usage: 'worn', size: 'size', measurements: 'measurements' };
+const GARMENT: TypeTraits = { ...WORN, topic: 'careLabel' };
+const UPPER_GARMENT: TypeTraits = { ...GARMENT, unmeasuredTopic: 'chestMeasurements' };
+const LOWER_GARMENT: TypeTraits = { ...GARMENT, unmeasuredTopic: 'waistMeasurements' };
+const FOOTWEAR: TypeTraits = { ...WORN, topic: 'soles' };
+const BAG: TypeTraits = { ...GOODS, topic: 'interior' };
+const DEVICE: TypeTraits = { ...GOODS, topic: 'modelLabel' };
+const HANDHELD: TypeTraits = { ...GOODS, topic: 'screen', isKnownByModel: true };
+const FURNITURE: TypeTraits = { ...GOODS, topic: 'angles', unmeasuredTopic: 'dimensions' };
+const BOXED_SET: TypeTraits = { ...GOODS, topic: 'contents', color: 'ignored' };
+const RECORDING: TypeTraits = {
+  ...GOODS,
+  usage: 'played',
+  topic: 'frontAndBack',
+  color: 'ignored',
+};
+const PUBLICATION: TypeTraits = {
+  ...RECORDING,
+  usage: 'read',
+  year: 'publicationYear',
+  author: 'author',
+};
+const COLLECTIBLE: TypeTraits = {
+  ...GOODS,
+  usage: 'displayed',
+  topic: 'markings',
+  color: 'metallic',
+};
+const INSTRUMENT: TypeTraits = { ...GOODS, usage: 'played', working: 'plays', topic: 'closeUps' };
+
+const GROUP_TRAITS: Record<TypeGroup, TypeTraits> = {
+  top: UPPER_GARMENT,
+  knitwear: UPPER_GARMENT,
+  outerwear: UPPER_GARMENT,
+  pants: LOWER_GARMENT,
+  dress_skirt: LOWER_GARMENT,
+  formalwear: UPPER_GARMENT,
+  activewear: { ...GARMENT, unmeasuredTopic: 'dimensions' },
+  underwear: GARMENT,
+  other_clothing: GARMENT,
+
+  sneakers: FOOTWEAR,
+  boots: FOOTWEAR,
+  dress_shoes: FOOTWEAR,
+  casual_shoes: FOOTWEAR,
+  sport_shoes: FOOTWEAR,
+
+  handbag: BAG,
+  luggage: BAG,
+  small_accessory: { ...GOODS, topic: 'closeUps', color: 'metallic' },
+  worn_accessory: { ...WORN, topic: 'closeUps', unmeasuredTopic: 'dimensions' },
+  eyewear: { ...WORN, topic: 'lenses' },
+  cosmetics: GOODS,
+
+  watch: { ...WORN, topic: 'dial', size: 'caseSize', working: 'runs', color: 'metallic' },
+  jewelry: { ...WORN, topic: 'markings', color: 'metallic' },
+
+  phone: HANDHELD,
+  tablet: HANDHELD,
+  computer: { ...GOODS, topic: 'specifications' },
+  computer_part: DEVICE,
+  peripheral: DEVICE,
+  display: { ...DEVICE, size: 'screenSize' },
+  audio: DEVICE,
+  headphones: { ...GOODS, topic: 'closeUps' },
+  camera: { ...GOODS, topic: 'angles' },
+  optics: { ...GOODS, topic: 'lenses' },
+  wearable: { ...HANDHELD, usage: 'worn', topic: 'closeUps' },
+  home_electronics: DEVICE,
+  electronics_accessory: GOODS,
+
+  console: { ...DEVICE, isKnownByModel: true },
+  video_game: RECORDING,
+  gaming_accessory: { ...GOODS, topic: 'closeUps' },
+  building_set: BOXED_SET,
+  board_game: BOXED_SET,
+  doll_plush: { ...GOODS, topic: 'closeUps' },
+  toy: GOODS,
+  powered_toy: GOODS,
+
+  seating: FURNITURE,
+  table: FURNITURE,
+  storage_furniture: FURNITURE,
+  bed: FURNITURE,
+  lighting: FURNITURE,
+  decor: { ...FURNITURE, usage: 'displayed', color: 'metallic' },
+  home_textile: { ...FURNITURE, topic: 'fabric' },
+  kitchenware: { ...GOODS, topic: 'markings', color: 'metallic' },
+  baby_gear: DEVICE,
+  household_goods: FURNITURE,
+
+  power_tool: DEVICE,
+  hand_tool: { ...GOODS, topic: 'closeUps' },
+  garden_machine: { ...DEVICE, working: 'runs' },
+  workshop_equipment: DEVICE,
+  kitchen_appliance: DEVICE,
+  home_appliance: DEVICE,
+  major_appliance: { ...DEVICE, unmeasuredTopic: 'dimensions' },
+  personal_care_appliance: GOODS,
+
+  bicycle: { ...GOODS, topic: 'frame', size: 'frameSize' },
+  wheeled_gear: { ...GOODS, topic: 'closeUps' },
+  fitness_machine: { ...DEVICE, unmeasuredTopic: 'dimensions' },
+  camping_gear: GOODS,
+  sports_gear: { ...GOODS, topic: 'closeUps' },
+  board_ski: { ...GOODS, topic: 'closeUps', size: 'size' },
+  protective_gear: GARMENT,
+
+  book: { ...PUBLICATION, topic: 'pages' },
+  periodical: PUBLICATION,
+  video_media: RECORDING,
+  music_media: RECORDING,
+
+  trading_card: { ...COLLECTIBLE, topic: 'corners', color: 'ignored' },
+  coin_stamp: { ...COLLECTIBLE, topic: 'frontAndBack', color: 'ignored' },
+  artwork: {
+    ...COLLECTIBLE,
+    topic: 'closeUps',
+    unmeasuredTopic: 'dimensions',
+    material: 'medium',
+    color: 'ignored',
+  },
+  antique: COLLECTIBLE,
+  figurine: COLLECTIBLE,
+  memorabilia: { ...COLLECTIBLE, topic: 'closeUps' },
+
+  string_instrument: { ...INSTRUMENT, topic: 'neck' },
+  keyboard_instrument: { ...INSTRUMENT, topic: 'keys' },
+  wind_instrument: { ...INSTRUMENT, color: 'metallic' },
+  percussion: INSTRUMENT,
+  music_electronics: { ...GOODS, topic: 'angles' },
+  music_accessory: GOODS,
+};
+
+/** Types that their group's traits would misdescribe. */
+const TYPE_TRAITS: Record<string, Partial<TypeTraits>> = {
+  glasses_case: GOODS,
+  clothing_lot: { topic: 'photos' },
+  loose_gemstone: { usage: 'displayed', topic: 'closeUps' },
+  kids_bike: { size: 'objectSize' },
+  zither: { topic: 'closeUps' },
+  booster_pack: { topic: 'frontAndBack' },
+  card_box: { topic: 'closeUps' },
+  other_books_media: { usage: 'used' },
+  office_supplies: { ...BOXED_SET, unmeasuredTopic: undefined },
+  art_supplies: { ...BOXED_SET, unmeasuredTopic: undefined },
+  craft_supplies: { ...BOXED_SET, unmeasuredTopic: undefined },
+};
+
+export function getTypeTraits(type: CatalogType): TypeTraits {
+  return { ...GROUP_TRAITS[type.group], ...TYPE_TRAITS[type.id] };
+}

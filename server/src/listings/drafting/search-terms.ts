@@ -1,0 +1,58 @@
+import type { FactKey } from '@tagworth/contract';
+import { createNameKey, tokenizeText } from '../../catalog/normalize-text';
+import type { NamePart } from '../wording/wording';
+import type { SentenceBuilder } from './sentence-builder';
+import type { WordedDetail } from './word-details';
+
+/** The catalog has synonyms in English only. */
+function getSynonyms({ content, language }: SentenceBuilder): string[] {
+  return language === 'en' ? content.type.synonyms : [];
+}
+
+/** A synonym that repeats no word of the item's name: "couch" for a sofa, but not "jean jacket". */
+export function findSynonym(builder: SentenceBuilder): string {
+  const nameKey = createNameKey(`${builder.name.fullName} ${builder.name.noun.text}`);
+  const isNewTerm = (synonym: string) =>
+    tokenizeText(synonym).every(word => !nameKey.includes(word));
+  return getSynonyms(builder).find(isNewTerm) ?? '';
+}
+
+/** Phrases that a buyer would search for, most specific first. Each one is true of the item. */
+export function draftTags(builder: SentenceBuilder, details: WordedDetail[]): string[] {
+  const { content, name, wording } = builder;
+  const { brand, model, modelAbbreviation, isVintage, namedBy } = content;
+  const type = content.type.id.startsWith('other_') && model ? '' : name.noun.text;
+  const getKeyword = (factKey: FactKey) =>
+    details.find(detail => detail.factKey === factKey)?.keyword ?? '';
+
+  /** Joins the parts in the language's order. Returns '' when one is empty or they share a word. */
+  function combineParts(parts: Partial<Record<NamePart, string>>): string {
+    const orderedParts = new Set([...wording.names.order, ...(Object.keys(parts) as NamePart[])]);
+    const texts = [...orderedParts].flatMap(part => parts[part] ?? []);
+    const words = tokenizeText(texts.join(' '));
+    return texts.every(Boolean) && new Set(words).size === words.length ? texts.join(' ') : '';
+  }
+
+  const tags = [
+    namedBy === 'title' ? model : brand,
+    getKeyword('author'),
+    getKeyword('platform'),
+    // A bare model number ("501") is not a useful search term.
+    /\p{L}{3}/u.test(model) ? model : combineParts({ brand, model }),
+    modelAbbreviation,
+    type,
+    ...getSynonyms(builder),
+    combineParts({ vintage: isVintage ? wording.title.vintage : '', type }),
+    combineParts({ brand, type }),
+    namedBy === 'title' ? brand : combineParts({ brand, model }),
+    combineParts({ color: getKeyword('color'), type }),
+    combineParts({ material: getKeyword('metal'), type }),
+    combineParts({ material: getKeyword('material').replace(/^100 ?% /, ''), type }),
+  ];
+  return (
+    tags
+      // Removing the symbol from "1.8" or "80%" would change the meaning.
+      .filter(tag => tag && !/\d[.,/]\d|%/.test(tag))
+      .map(tag => tag.replace(/İ/g, 'i').toLowerCase())
+  );
+}

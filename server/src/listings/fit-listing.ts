@@ -1,0 +1,68 @@
+import {
+  countDescriptionOverflow,
+  countListingLength,
+  enforceListingLimits,
+  LISTING_LIMITS,
+  type ListingText,
+  type Marketplace,
+  sanitizeTitle,
+  truncateAtWord,
+} from '@tagworth/contract';
+import type { DraftNode, ListingDraft, OptionalPhrase } from './draft';
+
+function listOptionalPhrases(node: DraftNode): OptionalPhrase[] {
+  if (typeof node === 'string') {
+    return [];
+  }
+  return 'children' in node ? node.children.flatMap(listOptionalPhrases) : [node];
+}
+
+function renderNode(node: DraftNode, keptPhrases: OptionalPhrase[]): string {
+  if (typeof node === 'string') {
+    return node;
+  }
+  if (!('children' in node)) {
+    return keptPhrases.includes(node) ? node.text : '';
+  }
+  const text = node.children
+    .map(child => renderNode(child, keptPhrases))
+    .filter(Boolean)
+    .join(node.separator);
+  return text && node.finishText ? node.finishText(text) : text;
+}
+
+/** Renders the required text plus each optional phrase that still fits, in order of rank. */
+function renderWithinLimit(node: DraftNode, isWithinLimit: (text: string) => boolean): string {
+  const phrases = listOptionalPhrases(node).sort((first, second) => first.rank - second.rank);
+  const fullText = renderNode(node, phrases);
+  if (isWithinLimit(fullText)) {
+    return fullText;
+  }
+  const keptPhrases: OptionalPhrase[] = [];
+  for (const phrase of phrases) {
+    if (isWithinLimit(renderNode(node, [...keptPhrases, phrase]))) {
+      keptPhrases.push(phrase);
+    }
+  }
+  return renderNode(node, keptPhrases);
+}
+
+function fitTitle(node: DraftNode, marketplace: Marketplace): string {
+  const { maxTitleLength } = LISTING_LIMITS[marketplace];
+  const title = renderWithinLimit(
+    node,
+    text => countListingLength(sanitizeTitle(text, marketplace)) <= maxTitleLength,
+  );
+  // Still too long only when the brand and model alone exceed the limit.
+  return truncateAtWord(sanitizeTitle(title, marketplace), maxTitleLength);
+}
+
+/** Step 3: drops whole phrases, least useful first, until the draft fits the marketplace. */
+export function fitListing(draft: ListingDraft, marketplace: Marketplace): ListingText {
+  const title = fitTitle(draft.title, marketplace);
+  const description = renderWithinLimit(
+    draft.description,
+    text => countDescriptionOverflow({ title, description: text, tags: [] }, marketplace) <= 0,
+  );
+  return enforceListingLimits({ title, description, tags: draft.tags }, marketplace);
+}
