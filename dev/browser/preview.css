@@ -1,0 +1,35 @@
+@font-face {
+  font-family: Figtree-Regular;
+  src: url('../../src/assets/fonts/Figtree-Regular.ttf');
+}
+@font-face {
+  font-family: Figtree-Medium;
+  src: url('../../src/assets/fonts/Figtree-Medium.ttf');
+}
+@font-face {
+  font-family: Figtree-SemiBold;
+  src: url('../../src/assets/fonts/Figtree-SemiBold.ttf');
+}
+@font-face {
+  font-family: Figtree-Bold;
+  src: url('../../src/assets/fonts/Figtree-Bold.ttf');
+}
+
+html {
+  height: 100%;
+  background: #07313f;
+}
+
+/* A phone-width column. The transform confines fixed-position modals to it. */
+body {
+  max-width: 430px;
+  height: 100%;
+  margin: 0 auto;
+  overflow: hidden;
+  transform: translateZ(0);
+}
+
+#root {
+  display: flex;
+  height: 100%;
+}

@@ -1,0 +1,53 @@
+import { render, screen } from '@testing-library/react-native';
+import App from '../../App';
+import { createPricedItem, createTestServices, pressControl, startRuntime } from '../../test/app';
+import { createStandInBackend } from '../../test/stand-in-backend';
+import { itemAdded, profileUpdated, saveChanges, selectItems, selectProfile } from '../store';
+import type { AppServices } from '../types/services';
+
+test('keeps the device ID across restarts', async () => {
+  const services = createTestServices();
+  await startRuntime(services);
+  const { deviceId } = services.getCaller();
+
+  await startRuntime(services);
+
+  expect(services.getCaller().deviceId).toBe(deviceId);
+});
+
+test('presets the language and the currency from the device', async () => {
+  const services = createTestServices({ languageTags: ['sv-SE', 'de-CH'], currency: 'CHF' });
+
+  const { store } = await startRuntime(services);
+
+  expect(selectProfile(store.getState())).toMatchObject({ language: 'de', currency: 'CHF' });
+});
+
+test('stores the items of each backend separately', async () => {
+  const testServices = createTestServices();
+  const backends: AppServices['backends'] = [testServices.backends[0], createStandInBackend()];
+  const services = { ...testServices, backends };
+  const firstRuntime = await startRuntime(services);
+  firstRuntime.store.dispatch(itemAdded(createPricedItem()));
+
+  await firstRuntime.services.switchBackend('stand-in');
+  const standInRuntime = await startRuntime(services);
+  await standInRuntime.services.switchBackend('test');
+  const lastRuntime = await startRuntime(services);
+
+  expect(selectItems(standInRuntime.store.getState())).toHaveLength(0);
+  expect(selectItems(lastRuntime.store.getState())).toHaveLength(1);
+});
+
+test('starts with the stored profile when a failed read is retried', async () => {
+  const services = createTestServices();
+  const { store } = await startRuntime(services);
+  store.dispatch(profileUpdated({ isOnboarded: true }));
+  await store.dispatch(saveChanges());
+  services.device.storage.getMany.mockRejectedValueOnce(new Error('I/O error'));
+
+  render(<App services={services} />);
+  await pressControl('Try again');
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+});

@@ -1,0 +1,4 @@
+export * from './createRuntime';
+export * from './RuntimeProvider';
+export * from './StartupScreen';
+export * from './useRuntime';

@@ -1,0 +1,4 @@
+export * from './ConfidenceGauge';
+export * from './LostValuationNotice';
+export * from './PriceBar';
+export * from './PriceSummary';

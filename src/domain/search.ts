@@ -1,0 +1,16 @@
+/** Folds case, accents and character width. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .toLowerCase();
+}
+
+/** The returned predicate is true for a text that contains every word of `query`. */
+export function createSearchMatcher(query: string): (text: string) => boolean {
+  const words = normalizeSearchText(query).split(/\s+/);
+  return text => {
+    const normalizedText = normalizeSearchText(text);
+    return words.every(word => normalizedText.includes(word));
+  };
+}

@@ -1,0 +1,31 @@
+import type { RepriceRequest, Valuation } from '@tagworth/contract';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { itemValued, selectPricedItemById, useAppStore } from '../store';
+import { useServices } from './useServices';
+
+/** Omitted fields keep the item's current values. `facts` replaces all of the item's facts. */
+export type ItemChanges = Partial<Omit<RepriceRequest, 'valuationId'>>;
+
+export type RepriceMutation = UseMutationResult<Valuation, Error, ItemChanges>;
+
+/** Re-prices an item at no scan and stores the result. A failure leaves the item unchanged. */
+export function useReprice(itemId: string): RepriceMutation {
+  const { api } = useServices();
+  const store = useAppStore();
+
+  return useMutation({
+    // Mutations in one scope run in sequence, so each starts from the result of the previous one.
+    scope: { id: itemId },
+    async mutationFn(changes: ItemChanges) {
+      const item = selectPricedItemById(store.getState(), itemId);
+      if (!item) {
+        throw new Error(`Item ${itemId} has no valuation to re-price`);
+      }
+      const { id: valuationId, brand, model, condition } = item.valuation;
+      const request = { valuationId, brand, model, condition, facts: item.facts, ...changes };
+      const valuation = await api.repriceValuation(request);
+      store.dispatch(itemValued({ itemId, valuation, facts: changes.facts }));
+      return valuation;
+    },
+  });
+}

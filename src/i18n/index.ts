@@ -1,0 +1,1 @@
+export * from './createI18n';

@@ -1,0 +1,3 @@
+import { Header, Screen } from '../../components/common';
+
+export const CollectionDetailScreen = () => <Screen header={<Header title="CollectionDetail" />} />;

@@ -1,0 +1,5 @@
+import { Header, Screen } from '../../components/common';
+
+export const CollectionsScreen = () => (
+  <Screen header={<Header title="Collections" leading="none" />} />
+);

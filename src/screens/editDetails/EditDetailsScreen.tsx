@@ -1,0 +1,3 @@
+import { Header, Screen } from '../../components/common';
+
+export const EditDetailsScreen = () => <Screen header={<Header title="EditDetails" />} />;

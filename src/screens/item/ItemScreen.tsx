@@ -1,0 +1,3 @@
+import { Header, Screen } from '../../components/common';
+
+export const ItemScreen = () => <Screen header={<Header title="Item" />} />;

@@ -1,0 +1,3 @@
+import { Header, Screen } from '../../components/common';
+
+export const ItemsScreen = () => <Screen header={<Header title="Items" leading="none" />} />;

@@ -1,0 +1,3 @@
+import { Header, Screen } from '../../components/common';
+
+export const ItemFactsScreen = () => <Screen header={<Header title="ItemFacts" />} />;

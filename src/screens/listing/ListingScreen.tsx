@@ -1,0 +1,3 @@
+import { Header, Screen } from '../../components/common';
+
+export const ListingScreen = () => <Screen header={<Header title="Listing" />} />;

@@ -1,0 +1,3 @@
+import { Header, Screen } from '../../components/common';
+
+export const ReportPdfScreen = () => <Screen header={<Header title="ReportPdf" />} />;

@@ -1,0 +1,3 @@
+import { Header, Screen } from '../../components/common';
+
+export const ScanScreen = () => <Screen header={<Header title="Scan" />} />;

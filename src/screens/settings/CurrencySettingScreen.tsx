@@ -1,0 +1,3 @@
+import { Header, Screen } from '../../components/common';
+
+export const CurrencySettingScreen = () => <Screen header={<Header title="CurrencySetting" />} />;

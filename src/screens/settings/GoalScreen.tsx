@@ -1,0 +1,3 @@
+import { Header, Screen } from '../../components/common';
+
+export const GoalScreen = () => <Screen header={<Header title="Goal" />} />;

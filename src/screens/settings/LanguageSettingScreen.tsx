@@ -1,0 +1,3 @@
+import { Header, Screen } from '../../components/common';
+
+export const LanguageSettingScreen = () => <Screen header={<Header title="LanguageSetting" />} />;

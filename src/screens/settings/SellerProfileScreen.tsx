@@ -1,0 +1,3 @@
+import { Header, Screen } from '../../components/common';
+
+export const SellerProfileScreen = () => <Screen header={<Header title="SellerProfile" />} />;

@@ -1,0 +1,35 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { allDataDeleted, recordsLoaded } from './actions';
+
+export const storageSlice = createSlice({
+  name: 'storage',
+  initialState: { isLoadComplete: false, unreadableCount: 0, hasSaveFailed: false },
+  reducers: {
+    saveStatusChanged(state, { payload }: PayloadAction<{ hasSaveFailed: boolean }>) {
+      state.hasSaveFailed = payload.hasSaveFailed;
+    },
+    unreadableRecordsAcknowledged(state) {
+      state.unreadableCount = 0;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(recordsLoaded, (state, { payload }) => {
+        state.isLoadComplete = payload.isComplete;
+        state.unreadableCount += payload.unreadableCount;
+      })
+      .addCase(allDataDeleted, state => {
+        state.isLoadComplete = true;
+        state.unreadableCount = 0;
+      }),
+  selectors: {
+    /** False while older items are still loading; totals are partial until then. */
+    selectIsLoadComplete: state => state.isLoadComplete,
+    selectUnreadableCount: state => state.unreadableCount,
+    selectHasSaveFailed: state => state.hasSaveFailed,
+  },
+});
+
+export const { saveStatusChanged, unreadableRecordsAcknowledged } = storageSlice.actions;
+export const { selectIsLoadComplete, selectUnreadableCount, selectHasSaveFailed } =
+  storageSlice.selectors;

@@ -1,0 +1,3 @@
+export * from './createFakeDevice';
+export * from './createTestServices';
+export * from './renderApp';

@@ -1,0 +1,33 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../../App';
+import { profileUpdated, saveChanges } from '../../src/store';
+import type { AppServices } from '../../src/types/services';
+import { startRuntime } from './createTestServices';
+
+/** Stores an onboarded profile and the result of `actions`, then launches the app on that storage. */
+export async function renderApp(services: AppServices, actions: UnknownAction[] = []) {
+  const { store } = await startRuntime(services);
+  [profileUpdated({ isOnboarded: true }), ...actions].forEach(action => store.dispatch(action));
+  await store.dispatch(saveChanges());
+
+  render(<App services={services} />);
+  await screen.findAllByRole('heading');
+}
+
+/** Returns the state that the next launch would load. */
+export async function readStoredState(services: AppServices) {
+  const { store } = await act(() => startRuntime(services));
+  return store.getState();
+}
+
+/** Waits until the control exists and is enabled. */
+export async function pressControl(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function enterText(label: string | RegExp, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
