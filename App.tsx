@@ -4,7 +4,7 @@ import { RuntimeProvider, StartupScreen, useRuntime } from './src/bootstrap';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { AppServices } from './src/types/services';
 
-export const App = ({ services }: { services: AppServices }) => {
+const App = ({ services }: { services: AppServices }) => {
   const { state, restartApp } = useRuntime(services);
 
   return (

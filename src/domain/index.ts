@@ -1,6 +1,7 @@
 export * from './collection';
 export * from './dates';
 export * from './goal';
+export * from './identity';
 export * from './item';
 export * from './listing';
 export * from './locale';

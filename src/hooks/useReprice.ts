@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { RepriceRequest, Valuation } from '@tagworth/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { itemValued, selectPricedItemById, useAppStore } from '../store';
 import { useServices } from './useServices';
 
@@ -12,8 +14,9 @@ export type RepriceMutation = UseMutationResult<Valuation, Error, ItemChanges>;
 export function useReprice(itemId: string): RepriceMutation {
   const { api } = useServices();
   const store = useAppStore();
+  const navigation = useNavigation();
 
-  return useMutation({
+  const mutation = useMutation({
     // Mutations in one scope run in sequence, so each starts from the result of the previous one.
     scope: { id: itemId },
     async mutationFn(changes: ItemChanges) {
@@ -28,4 +31,13 @@ export function useReprice(itemId: string): RepriceMutation {
       return valuation;
     },
   });
+
+  // An error is obsolete once the user returns to the screen, possibly with a new valuation.
+  const { isError, reset } = mutation;
+  useEffect(
+    () => (isError ? navigation.addListener('focus', reset) : undefined),
+    [isError, navigation, reset],
+  );
+
+  return mutation;
 }

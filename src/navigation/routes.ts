@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ListingStyle, Marketplace } from '@tagworth/contract';
+import type { IdentityField } from '../domain';
 
 export type TabParamList = {
   Home: undefined;
@@ -18,7 +19,7 @@ export type RootStackParamList = {
   Scan: ScanParams;
   CloseUp: { itemId: string };
   Item: { itemId: string };
-  EditDetails: { itemId: string };
+  EditDetails: { itemId: string; focusedField?: IdentityField };
   Listing: { itemId: string; marketplace?: Marketplace; style?: ListingStyle };
   ItemFacts: { itemId: string };
   ReportPdf: { reportId: string };

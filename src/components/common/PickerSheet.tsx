@@ -5,7 +5,7 @@ import { ListRow } from './ListRow';
 import type { SelectProps } from './selectProps';
 
 const ROW_HEIGHT = 56;
-const DESCRIBED_ROW_HEIGHT = 84;
+const DESCRIBED_ROW_HEIGHT = 72;
 
 type PickerSheetProps<Value extends string> = SelectProps<Value> &
   Omit<BottomSheetProps, 'contentHeight'>;

@@ -8,5 +8,5 @@ export interface SelectOption<Value extends string> {
 export interface SelectProps<Value extends string> {
   options: readonly SelectOption<Value>[];
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }

@@ -1,3 +1,64 @@
-import { Header, Screen } from '../../components/common';
+import { useNavigation } from '@react-navigation/native';
+import CameraIcon from 'lucide-react-native/icons/camera';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, BrandMark, EmptyState, Screen, Section } from '../../components/common';
+import { ItemGridCard } from '../../components/items';
+import { SPACING } from '../../config';
+import { selectItems, useAppSelector } from '../../store';
+import { HomeHero } from './HomeHero';
 
-export const HomeScreen = () => <Screen header={<Header title="Home" leading="none" />} />;
+const RECENT_ITEM_COUNT = 5;
+const GRID_GAP = 12;
+
+export const HomeScreen = () => {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const recentItems = useAppSelector(selectItems).slice(0, RECENT_ITEM_COUNT);
+
+  const header = (
+    <View style={styles.header}>
+      <BrandMark size={28} />
+      <AppText role="heading" variant="title">
+        Tagworth
+      </AppText>
+    </View>
+  );
+
+  return (
+    <Screen header={header}>
+      <HomeHero />
+      {recentItems.length === 0 ? (
+        <EmptyState icon={CameraIcon} title={t('empty.title')} message={t('empty.message')} />
+      ) : (
+        <Section
+          title={t('recentItems')}
+          action={{
+            label: t('seeAll'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Items' }),
+          }}
+        >
+          <View style={styles.grid}>
+            {recentItems.map(item => (
+              <View key={item.id} style={styles.cell}>
+                <ItemGridCard item={item} />
+              </View>
+            ))}
+          </View>
+        </Section>
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+  },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GRID_GAP / 2 },
+  cell: { width: '50%', padding: GRID_GAP / 2 },
+});

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import ScanLineIcon from 'lucide-react-native/icons/scan-line';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+import { ButtonRow, Screen } from '../../components/common';
+import { ConfidenceGauge, LostValuationNotice, PriceSummary } from '../../components/valuation';
+import type { PricedItem } from '../../domain';
+import {
+  type ItemChanges,
+  useErrorMessage,
+  useReprice,
+  useRepriceSnackbar,
+  useSnackbar,
+  useStartScan,
+} from '../../hooks';
+import { getApiErrorCode } from '../../services';
+import { selectIsOnline, useAppSelector } from '../../store';
+import { IdentitySection } from './IdentitySection';
+import { ItemActions } from './ItemActions';
+import { ItemHeader } from './ItemHeader';
+import { ItemHeroPhoto } from './ItemHeroPhoto';
+import { ItemNotices } from './ItemNotices';
+import { ItemTabs } from './ItemTabs';
+import { PriceBasisSection } from './PriceBasisSection';
+import { PriceQuestionsSection } from './PriceQuestionsSection';
+
+export const PricedItemView = ({ item }: { item: PricedItem }) => {
+  const { t } = useTranslation('item');
+  const navigation = useNavigation();
+  const startScan = useStartScan();
+  const showSnackbar = useSnackbar();
+  const showRepriceSnackbar = useRepriceSnackbar();
+  const getErrorMessage = useErrorMessage();
+  const isOnline = useAppSelector(selectIsOnline);
+  const scrollRef = useRef<ScrollView>(null);
+  const { mutate, error, isPending } = useReprice(item.id);
+  const { valuation } = item;
+  const canReprice = isOnline && !isPending;
+
+  const repriceItem = (changes: ItemChanges) =>
+    mutate(changes, {
+      onSuccess: showRepriceSnackbar,
+      onError(repriceError) {
+        if (getApiErrorCode(repriceError) !== 'not_found') {
+          showSnackbar({ tone: 'error', message: getErrorMessage(repriceError) });
+        }
+      },
+    });
+
+  // Leaving this screen first keeps a run of scans from stacking up.
+  const scanNextItem = () => {
+    navigation.goBack();
+    startScan();
+  };
+
+  const footer = (
+    <>
+      {getApiErrorCode(error) === 'not_found' && <LostValuationNotice itemId={item.id} />}
+      <ButtonRow
+        buttons={[
+          { label: t('scanNext'), icon: ScanLineIcon, variant: 'secondary', onPress: scanNextItem },
+          {
+            label: t('writeListing'),
+            onPress: () => navigation.navigate('Listing', { itemId: item.id }),
+          },
+        ]}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<ItemHeader item={item} />}
+      footer={footer}
+      scrollRef={scrollRef}
+      contentStyle={styles.content}
+    >
+      <View style={styles.summary}>
+        <ItemHeroPhoto item={item} aspectRatio={1.8}>
+          <ConfidenceGauge confidence={valuation.confidence} />
+        </ItemHeroPhoto>
+        <View aria-busy={isPending} style={isPending && styles.pending}>
+          <PriceSummary valuation={valuation} />
+        </View>
+        <ItemNotices item={item} />
+      </View>
+      <IdentitySection item={item} canReprice={canReprice} onReprice={repriceItem} />
+      <PriceQuestionsSection item={item} canReprice={canReprice} onReprice={repriceItem} />
+      <PriceBasisSection valuation={valuation} />
+      <ItemActions item={item} />
+      <ItemTabs item={item} scrollRef={scrollRef} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 8 },
+  summary: { gap: 12 },
+  pending: { opacity: 0.6 },
+});
