@@ -6,6 +6,7 @@ import type { Settings } from './config/settings';
 import { DatabaseModule } from './database/database.module';
 import { DevicesModule } from './devices/devices.module';
 import { HealthController } from './health/health.controller';
+import { ListingsModule } from './listings/listings.module';
 import { QuotaModule } from './quota/quota.module';
 import { RatesModule } from './rates/rates.module';
 import { ValuationsModule } from './valuations/valuations.module';
@@ -16,6 +17,7 @@ import { ValuationsModule } from './valuations/valuations.module';
     CatalogModule,
     DatabaseModule,
     DevicesModule,
+    ListingsModule,
     QuotaModule,
     RatesModule,
     ValuationsModule,

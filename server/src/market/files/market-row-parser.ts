@@ -118,16 +118,6 @@ function createDeduplicationKey(
   const item = [title, brand, model, size, condition];
   return hash(
     'md5',
-    JSON.stringify([
-      source,
-      marketplace,
-      kind,
-      observedOn,
-      ids,
-      itemKey,
-      condition,
-      price,
-      currency,
-    ]),
+    JSON.stringify([source, marketplace, kind, observedOn, ids, item, price, currency]),
   );
 }
