@@ -115,7 +115,9 @@ export function sanitizeDescription(description: string, marketplace: Marketplac
 /** Tags are stored without "#". A hashtag keeps letters and digits only. */
 export function sanitizeTag(tag: string, marketplace: Marketplace): string {
   const text = applyRules(tag, [expandNumberForms]).replace(/’/g, "'");
-  return LISTING_LIMITS[marketplace].tagFormat === 'keywords'
-    ? collapseSpaces(text.replace(/[^\p{L}\p{Nd}'-]/gu, ' '))
-    : text.replace(/[^\p{L}\p{Nd}]/gu, '');
+  if (LISTING_LIMITS[marketplace].tagFormat !== 'keywords') {
+    return text.replace(/[^\p{L}\p{Nd}]/gu, '');
+  }
+  const refusedCharacters = marketplace === 'etsy' ? /[^\p{L}\p{Nd}'-]/gu : /[^\p{L}\p{Nd}'&+.-]/gu;
+  return collapseSpaces(text.replace(refusedCharacters, ' '));
 }

@@ -28,6 +28,7 @@ const VINTED_REGIONS = [
   'HU', 'IE', 'IT', 'LT', 'LU', 'LV', 'NL', 'PL', 'PT', 'RO', 'SE', 'SI', 'SK',
 ];
 
+const MEDICAL_DEVICES = ['blood_pressure_monitor', 'breast_pump'];
 const COSMETICS: TypeSelector = { groups: ['cosmetics'] };
 const COSMETICS_AND_UNDERWEAR: TypeSelector = {
   groups: ['cosmetics'],
@@ -36,7 +37,11 @@ const COSMETICS_AND_UNDERWEAR: TypeSelector = {
 
 export const MARKETPLACE_RULES: Record<Marketplace, MarketplaceRules> = {
   ebay: { delivery: 'both', sellerRegions: null, newOnlyTypes: COSMETICS_AND_UNDERWEAR },
-  facebook: { delivery: 'both', sellerRegions: null },
+  facebook: {
+    delivery: 'both',
+    sellerRegions: null,
+    refusedTypes: { typeIds: [...MEDICAL_DEVICES, 'sword'] },
+  },
   poshmark: {
     delivery: 'shipping',
     sellerRegions: ['US', 'CA'],
@@ -55,7 +60,7 @@ export const MARKETPLACE_RULES: Record<Marketplace, MarketplaceRules> = {
         'bicycle',
         'fitness_machine',
       ],
-      typeIds: ['perfume', 'body_mist', 'nail_polish'],
+      typeIds: ['perfume', 'body_mist', 'nail_polish', ...MEDICAL_DEVICES, 'sword'],
     },
     newOnlyTypes: COSMETICS_AND_UNDERWEAR,
     refusedShippingSizes: ['large', 'freight'],
@@ -63,6 +68,7 @@ export const MARKETPLACE_RULES: Record<Marketplace, MarketplaceRules> = {
   mercari: {
     delivery: 'shipping',
     sellerRegions: ['US', 'JP'],
+    refusedTypes: { typeIds: ['sword'] },
     refusedShippingSizes: ['freight'],
     maxPriceUsd: 2000,
   },
@@ -71,7 +77,7 @@ export const MARKETPLACE_RULES: Record<Marketplace, MarketplaceRules> = {
     sellerRegions: VINTED_REGIONS,
     refusedTypes: {
       groups: ['seating', 'table', 'storage_furniture', 'bed', 'major_appliance', 'garden_machine'],
-      typeIds: ['fur_coat'],
+      typeIds: ['fur_coat', 'sword'],
     },
     newOnlyTypes: COSMETICS,
     refusedShippingSizes: ['freight'],
@@ -81,6 +87,7 @@ export const MARKETPLACE_RULES: Record<Marketplace, MarketplaceRules> = {
     sellerRegions: ['US', 'GB', 'AU'],
     refusedTypes: {
       categories: ['tools_appliances'],
+      typeIds: ['sword'],
       // Depop refuses electronics other than cameras.
       groups: [
         'phone',
@@ -105,11 +112,15 @@ export const MARKETPLACE_RULES: Record<Marketplace, MarketplaceRules> = {
   offerup: {
     delivery: 'pickup',
     sellerRegions: ['US'],
-    refusedTypes: { typeIds: ['streaming_player'] },
+    refusedTypes: { typeIds: ['streaming_player', 'sword'] },
     newOnlyTypes: COSMETICS,
     refusesLockedPhones: true,
   },
-  craigslist: { delivery: 'pickup', sellerRegions: ['US', 'CA'] },
+  craigslist: {
+    delivery: 'pickup',
+    sellerRegions: ['US', 'CA'],
+    refusedTypes: { typeIds: [...MEDICAL_DEVICES, 'sword'] },
+  },
 };
 
 /** An unknown `region` excludes no marketplace. */

@@ -30,7 +30,7 @@ export type Topic =
 /** How the item is used. A painting is only displayed, so it is never called used or unused. */
 export type Usage = 'used' | 'worn' | 'read' | 'played' | 'displayed';
 
-export type SizeKind = 'size' | 'objectSize' | 'frameSize' | 'screenSize' | 'caseSize';
+export type SizeKind = 'size' | 'shoeSize' | 'objectSize' | 'frameSize' | 'screenSize' | 'caseSize';
 
 /** A fact, refined by the kind of item: a bicycle's `size` is a `frameSize`. */
 export type TextDetailKind =
@@ -77,6 +77,8 @@ export type Detail = DetailValue & {
 /** Everything that a listing may state, independent of style and language. */
 export interface ListingContent {
   type: CatalogType;
+  /** The type is only its category's stand-in, such as "Electronic device". */
+  hasGenericType: boolean;
   brand: string;
   model: string;
   /** `title`: the model is a work's title. `model`: it identifies the item without the type's name. */

@@ -7,7 +7,7 @@ import { getTypeTraits } from './type-traits';
 
 type Identity = Pick<
   ListingContent,
-  'brand' | 'model' | 'namedBy' | 'modelAbbreviation' | 'modelReleaseYear'
+  'hasGenericType' | 'brand' | 'model' | 'namedBy' | 'modelAbbreviation' | 'modelReleaseYear'
 >;
 
 /** Corrects letter case only: "iphone 13" becomes "iPhone 13". */
@@ -22,6 +22,11 @@ function findAbbreviation(model: CatalogModel): string {
   return isAlias && /^[A-Z]/.test(initials) ? initials : '';
 }
 
+/** "Shoes" is the one stand-in type that sellers also write. */
+function isGenericType(type: CatalogType): boolean {
+  return type.id === `other_${type.category}` && type.category !== 'shoes';
+}
+
 function selectNaming(
   type: CatalogType,
   model: string,
@@ -34,8 +39,9 @@ function selectNaming(
   if (type.flags.includes('titled') && type.group !== 'board_game') {
     return 'title';
   }
-  const isGenericType = type.id === `other_${type.category}` && type.category !== 'shoes';
-  return isGenericType || (catalogModel && getTypeTraits(type).isKnownByModel) ? 'model' : 'type';
+  return isGenericType(type) || (catalogModel && getTypeTraits(type).isKnownByModel)
+    ? 'model'
+    : 'type';
 }
 
 export function selectIdentity(
@@ -60,6 +66,7 @@ export function selectIdentity(
   const isDatedByModel = type.category === 'electronics' && !item.facts.year;
 
   return {
+    hasGenericType: isGenericType(type),
     brand: hasBrand ? applyCatalogCase(brandText, catalogBrand) : '',
     model,
     namedBy: selectNaming(type, model, catalogModel),

@@ -19,7 +19,7 @@ export function draftListing(content: ListingContent, options: DraftOptions): Li
   const builder = new SentenceBuilder(content, options);
   const details = wordDetails(builder);
   return {
-    title: draftTitle(builder, details, options.style),
+    title: draftTitle(builder, details),
     description: DESCRIPTION_DRAFTERS[options.style](builder, details),
     tags: draftTags(builder, details),
   };

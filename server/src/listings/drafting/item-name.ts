@@ -19,12 +19,13 @@ export interface ItemName {
   canFollowArticle: boolean;
 }
 
+const MATERIAL_IN_TYPE_NAME =
+  /\b(cashmere|denim|flannel|fleece|fur|glass|gold|iron|leather|pearl|silk|silver|stoneware|vinyl)\b/;
+
 function getTypeNoun(content: ListingContent, language: Language, { grammar }: Wording): TypeNoun {
   const noun = content.type.nouns[language];
-  const [firstWord = '', ...otherWords] = (grammar.typeNames?.[content.type.id] ?? noun.text).split(
-    ' ',
-  );
-  const text = [lowercaseFirstLetter(firstWord, language, grammar), ...otherWords].join(' ');
+  const heading = grammar.typeNames?.[content.type.id] ?? noun.text;
+  const text = lowercaseFirstLetter(heading, language, grammar);
   return content.quantity > 1 && !noun.isPlural && grammar.pluralizeNoun
     ? { ...noun, text: grammar.pluralizeNoun(text), isPlural: true }
     : { ...noun, text };
@@ -35,28 +36,64 @@ function findPhrase({ details }: ListingContent, factKey: FactKey): string {
   return detail?.source === 'text' && detail.isPhrase ? detail.text : '';
 }
 
-function getNameParts(content: ListingContent, typeName: string): ItemName['parts'] {
-  const { brand, model, namedBy, quantity, type } = content;
+/** A precious metal or a short material, where the language puts it before the type: "wool coat". */
+function findNameMaterial(
+  { details, model }: ListingContent,
+  language: Language,
+  { names, grammar, metals }: Wording,
+): { factKey: FactKey; text: string } | undefined {
+  const detail = details.find(({ factKey }) => factKey === 'metal' || factKey === 'material');
+  if (!detail || model || !names.order.includes('material')) {
+    return undefined;
+  }
+  if (detail.source === 'metal') {
+    const isPrecious = ['silver', 'gold', 'platinum'].includes(detail.metal);
+    return isPrecious ? { factKey: 'metal', text: metals[detail.metal] } : undefined;
+  }
+  const text = detail.source === 'text' && detail.kind === 'material' ? detail.text : '';
+  return /^\p{L}+( \p{Ll}+)?$/u.test(text) && !grammar.partPattern?.test(text)
+    ? { factKey: 'material', text: lowercaseFirstLetter(text, language, grammar) }
+    : undefined;
+}
+
+/** "REP Fitness" and "fitness accessory" make "REP Fitness accessory". */
+function removeRepeatedWord(precedingText: string, typeName: string): string {
+  const [firstWord = '', ...otherWords] = typeName.split(' ');
+  const isRepeated = ` ${precedingText}`.toLowerCase().endsWith(` ${firstWord.toLowerCase()}`);
+  return isRepeated && otherWords.length > 0 ? otherWords.join(' ') : typeName;
+}
+
+function getNameParts(
+  content: ListingContent,
+  typeName: string,
+  language: Language,
+): ItemName['parts'] {
+  const { brand, model, namedBy, quantity, hasGenericType } = content;
   const author = findPhrase(content, 'author');
   const platform = findPhrase(content, 'platform');
 
   if (containsWords(typeName, brand) && namedBy === 'type') {
-    // "LEGO set Millennium Falcon" instead of "LEGO Millennium Falcon LEGO set".
-    return { brand: '', model: `${typeName} ${model}`.trim(), type: '', author, platform };
+    // "LEGO Titanic set" or "set de LEGO Titanic", instead of "LEGO Titanic LEGO set".
+    return language === 'en' && typeName.startsWith(`${brand} `)
+      ? { brand, model, type: typeName.slice(brand.length + 1), author, platform }
+      : { brand: '', model: `${typeName} ${model}`.trim(), type: '', author, platform };
   }
   // "Detroit Jacket" needs no "work jacket" after it.
   const modelNamesType =
     namedBy !== 'title' &&
     (containsWords(model, typeName) ||
       tokenizeText(model).at(-1) === tokenizeText(typeName).at(-1));
+  const shortTypeName =
+    language === 'en' && namedBy !== 'title'
+      ? removeRepeatedWord(model || brand, typeName)
+      : typeName;
   const isTypeImplied =
     quantity === 1 &&
-    (namedBy === 'model' ||
-      (namedBy === 'title' && (platform !== '' || type.id.startsWith('other_'))));
+    (namedBy === 'model' || (namedBy === 'title' && (platform !== '' || hasGenericType)));
   return {
     brand: containsWords(`${model} ${author} ${platform}`, brand) ? '' : brand,
     model,
-    type: modelNamesType || isTypeImplied ? '' : typeName,
+    type: modelNamesType || isTypeImplied ? '' : shortTypeName,
     author: containsWords(model, author) ? '' : author,
     platform: containsWords(model, platform) ? '' : platform,
   };
@@ -69,7 +106,7 @@ export function createItemName(
 ): ItemName {
   const { names, grammar } = wording;
   const noun = getTypeNoun(content, language, wording);
-  const parts = getNameParts(content, noun.text);
+  const parts = getNameParts(content, noun.text, language);
   const isTitled = content.namedBy === 'title';
   const colorDetail = content.details.find(detail => detail.source === 'color');
   const color = colorDetail?.isPhrase
@@ -82,9 +119,14 @@ export function createItemName(
     return hasValues ? renderTemplate(template, { name, ...slots }, noun, grammar) : name;
   }
 
-  const productParts: Partial<Record<NamePart, string>> = isTitled
-    ? { ...parts, model: '' }
-    : parts;
+  const foundMaterial = findNameMaterial(content, language, wording);
+  // A "leather jacket" or "silk scarf" already names its material.
+  const material = MATERIAL_IN_TYPE_NAME.test(noun.text) ? undefined : foundMaterial;
+  const productParts: Partial<Record<NamePart, string>> = {
+    ...parts,
+    model: isTitled ? '' : parts.model,
+    material: material?.text,
+  };
   const productName = names.order
     .map(part => productParts[part])
     .filter(Boolean)
@@ -104,7 +146,8 @@ export function createItemName(
     fullName: name,
     factKeys: content.details
       .filter(
-        ({ source, factKey }) => source === 'color' || ['author', 'platform'].includes(factKey),
+        ({ source, factKey }) =>
+          source === 'color' || ['author', 'platform', material?.factKey].includes(factKey),
       )
       .filter(detail => detail.isPhrase)
       .map(detail => detail.factKey),

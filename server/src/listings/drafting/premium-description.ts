@@ -1,68 +1,81 @@
-import { type DraftNode, joinNodes, type OptionalPhrase } from '../draft';
+import { type DraftNode, joinNodes } from '../draft';
 import type { SentenceBuilder } from './sentence-builder';
 import { wordClosing } from './word-closing';
 import { getCosmeticCondition, hasSevereDefect, wordDefects } from './word-condition';
-import { getDetailSentence, type WordedDetail } from './word-details';
+import { wordDetailSentence, type WordedDetail } from './word-details';
 
 const MAX_CLAUSES_PER_SENTENCE = 3;
 
-/** Joins the details' clauses into sentences of nearly equal length: four clauses make two and two. */
-function wordClauseSentences(builder: SentenceBuilder, details: WordedDetail[]): OptionalPhrase[] {
-  const { premium, punctuation } = builder.wording;
+/** Splits into groups of nearly equal size: four clauses make two and two. */
+function groupBySentence(details: WordedDetail[]): WordedDetail[][] {
   const sentenceCount = Math.ceil(details.length / MAX_CLAUSES_PER_SENTENCE);
   const clauseCount = Math.ceil(details.length / sentenceCount);
-
-  return Array.from({ length: sentenceCount }, (_, index) => {
-    const sentenceDetails = details.slice(index * clauseCount, (index + 1) * clauseCount);
-    const clauses = sentenceDetails.map(detail => detail.clause);
-    const clauseList = [clauses.slice(0, -1).join(punctuation.listSeparator), clauses.at(-1)]
-      .filter(Boolean)
-      .join(punctuation.lastClauseSeparator);
-    return {
-      text: builder.fillSentence(premium.clauseSentence, { clauses: clauseList }),
-      rank: Math.min(...sentenceDetails.map(detail => detail.rank)),
-    };
-  });
+  return Array.from({ length: sentenceCount }, (_, index) =>
+    details.slice(index * clauseCount, (index + 1) * clauseCount),
+  );
 }
 
-function wordIntro(builder: SentenceBuilder): string {
-  const { premium, seo } = builder.wording;
-  if (getCosmeticCondition(builder)) {
-    return builder.selectSentence(seo.intros);
+/** States a verb that every clause shares once: "is a size M and made of wool". */
+function joinClauses({ wording }: SentenceBuilder, details: WordedDetail[]): string {
+  const { listSeparator, lastClauseSeparator } = wording.punctuation;
+  const verb = /^\S+ /.exec(details[0]?.clause ?? '')?.[0] ?? '';
+  const sharedLength = details.every(({ clause }) => clause.startsWith(verb)) ? verb.length : 0;
+  const clauses = details.map(({ clause }, index) => clause.slice(index > 0 ? sharedLength : 0));
+  return [clauses.slice(0, -1).join(listSeparator), clauses.at(-1)]
+    .filter(Boolean)
+    .join(lastClauseSeparator);
+}
+
+/** The paragraphs about the item, each as a list of sentences. */
+function wordItemParagraphs(builder: SentenceBuilder, details: WordedDetail[]): DraftNode[][] {
+  const { content, name } = builder;
+  const { premium } = builder.wording;
+  const clauseGroups = groupBySentence(details.filter(detail => detail.clause));
+  const clauseSentences = clauseGroups.map(group => ({
+    text: builder.fillSentence(premium.clauseSentence, { clauses: joinClauses(builder, group) }),
+    rank: Math.min(...group.map(detail => detail.rank)),
+  }));
+  const wordOtherSentences = () =>
+    details
+      .filter(detail => !detail.clause)
+      .map(detail => wordDetailSentence(builder, detail, premium.included));
+  const selectCondition = () => builder.selectPhrase(premium.conditions[content.condition]);
+
+  const [firstGroup] = clauseGroups;
+  if (!firstGroup || details.length < 2 || hasSevereDefect(content)) {
+    const intro = getCosmeticCondition(builder)
+      ? builder.finishSentence(name.fullName)
+      : builder.selectSentence(premium.intros, { condition: selectCondition() });
+    const defects = wordDefects(builder, premium);
+    const facts = [...clauseSentences, ...wordOtherSentences()];
+    return hasSevereDefect(content)
+      ? [[intro, ...defects], facts]
+      : [[intro, ...facts, ...defects]];
   }
-  const condition = builder.selectPhrase(premium.conditions[builder.content.condition]);
-  return builder.selectSentence(premium.intros, { condition });
+
+  const clauses = joinClauses(builder, firstGroup);
+  const intro = builder.selectSentence(premium.detailedIntros, { clauses });
+  const condition = builder.fillSentence(premium.conditionSentence, {
+    condition: selectCondition(),
+  });
+  return [
+    [intro, ...clauseSentences.slice(intro.includes(clauses) ? 1 : 0), ...wordOtherSentences()],
+    [condition, ...wordDefects(builder, premium)],
+  ];
 }
 
-/** Full sentences in paragraphs: the item, its defects, then the price. */
+/** Full sentences in paragraphs: the item, its condition, then the price. */
 export function draftPremiumDescription(
   builder: SentenceBuilder,
   details: WordedDetail[],
 ): DraftNode {
-  const { premium } = builder.wording;
-  const otherDetails = details.filter(detail => !detail.isInName);
-
-  const intro = wordIntro(builder);
-  const detailSentences = [
-    ...wordClauseSentences(
-      builder,
-      otherDetails.filter(detail => detail.clause),
-    ),
-    ...otherDetails
-      .filter(detail => !detail.clause)
-      .map(detail => ({
-        text: getDetailSentence(builder, detail, premium.included),
-        rank: detail.rank,
-      })),
-  ];
-  const defects = wordDefects(builder, premium);
-  const price = builder.selectSentence(premium.prices);
+  const itemParagraphs = wordItemParagraphs(
+    builder,
+    details.filter(detail => !detail.isInName),
+  );
+  const price = builder.selectSentence(builder.wording.premium.prices);
   const { invitation, terms } = wordClosing(builder, builder.voice.premium, 'formal');
 
-  const itemParagraphs =
-    hasSevereDefect(builder.content) || detailSentences.length === 0
-      ? [[intro, ...defects], detailSentences]
-      : [[intro, ...detailSentences], defects];
   const paragraphs = [...itemParagraphs, [price, invitation], [terms]];
   return joinNodes(
     '\n\n',

@@ -21,7 +21,7 @@ export function findSynonym(builder: SentenceBuilder): string {
 export function draftTags(builder: SentenceBuilder, details: WordedDetail[]): string[] {
   const { content, name, wording } = builder;
   const { brand, model, modelAbbreviation, isVintage, namedBy } = content;
-  const type = content.type.id.startsWith('other_') && model ? '' : name.noun.text;
+  const type = content.hasGenericType && model ? '' : name.noun.text;
   const getKeyword = (factKey: FactKey) =>
     details.find(detail => detail.factKey === factKey)?.keyword ?? '';
 
@@ -46,7 +46,7 @@ export function draftTags(builder: SentenceBuilder, details: WordedDetail[]): st
     combineParts({ brand, type }),
     namedBy === 'title' ? brand : combineParts({ brand, model }),
     combineParts({ color: getKeyword('color'), type }),
-    combineParts({ material: getKeyword('metal'), type }),
+    combineParts({ metal: getKeyword('metal'), type }),
     combineParts({ material: getKeyword('material').replace(/^100 ?% /, ''), type }),
   ];
   return (

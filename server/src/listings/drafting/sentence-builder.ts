@@ -1,4 +1,4 @@
-import type { Language, ListingRequest } from '@tagworth/contract';
+import type { Language, ListingRequest, ListingStyle } from '@tagworth/contract';
 import type { ListingContent } from '../content/listing-content';
 import { type DraftNode, joinNodes, type PhraseGroup } from '../draft';
 import { MARKETPLACE_FORMATS, type MarketplaceFormat } from '../marketplace-formats';
@@ -20,6 +20,7 @@ const SENTENCE_END = /(?:[.!?…。！？~～]|\p{Emoji_Presentation}|\uFE0F)$/u
 /** Turns one language's templates into text about one item. */
 export class SentenceBuilder {
   readonly language: Language;
+  readonly style: ListingStyle;
   readonly wording: Wording;
   readonly voice: Voice;
   readonly format: MarketplaceFormat;
@@ -32,10 +33,11 @@ export class SentenceBuilder {
 
   constructor(
     readonly content: ListingContent,
-    { marketplace, language, currency, variant }: DraftOptions,
+    { marketplace, style, language, currency, variant }: DraftOptions,
   ) {
     this.language = language;
-    this.wording = WORDINGS[language] ?? WORDINGS.en;
+    this.style = style;
+    this.wording = WORDINGS[language];
     this.voice = this.wording.voices[marketplace];
     this.format = MARKETPLACE_FORMATS[marketplace];
     this.name = createItemName(content, language, this.wording);

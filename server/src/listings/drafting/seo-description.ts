@@ -8,8 +8,9 @@ import {
   getCosmeticCondition,
   getWearNote,
   hasSevereDefect,
+  isSentence,
 } from './word-condition';
-import type { WordedDetail } from './word-details';
+import { isStatement, type WordedDetail } from './word-details';
 
 function formatLine(builder: SentenceBuilder, label: string, value: string): string {
   return value && builder.format.bullet + builder.labelValue(label, value);
@@ -23,7 +24,7 @@ function wordIdentityLines(builder: SentenceBuilder): string[] {
   const synonym = findSynonym(builder);
   const typeName = grammar.typeNames?.[type.id] ?? type.names[language];
   // For an unbranded item the line would only repeat the first sentence.
-  const hasTypeLine = !type.id.startsWith('other_') && (brand || model || synonym);
+  const hasTypeLine = !content.hasGenericType && (brand || model || synonym);
 
   return [
     formatLine(builder, labels.title, isTitled ? model : ''),
@@ -45,26 +46,32 @@ function wordIdentityLines(builder: SentenceBuilder): string[] {
 
 function wordDetailLine(builder: SentenceBuilder, detail: WordedDetail): string {
   const value = capitalizeFirstLetter(detail.value, builder.language);
-  const isStatement =
-    detail.factKey === 'included' && builder.wording.grammar.statementPattern.test(value);
-  return isStatement ? builder.format.bullet + value : formatLine(builder, detail.label, value);
+  return isStatement(builder, detail)
+    ? builder.format.bullet + value
+    : formatLine(builder, detail.label, value);
 }
 
 /** The condition and the flaws, each with its label. */
-function wordConditionEntries(builder: SentenceBuilder): string[] {
+function wordConditionEntries(builder: SentenceBuilder, workingDetail?: WordedDetail): string[] {
   const { content, language, wording } = builder;
   const { labels, punctuation, seo } = wording;
   const grade =
     builder.fillTemplate(getCosmeticCondition(builder)) ||
     builder.selectPhrase(seo.conditions[content.condition]);
-  const condition = [grade, builder.fillTemplate(getWearNote(content, seo.wear))]
+  const condition = [
+    grade,
+    builder.fillTemplate(getWearNote(content, seo.wear)),
+    workingDetail?.value,
+  ]
     .filter(Boolean)
     .join(punctuation.listSeparator);
   const damage = capitalizeFirstLetter(findUnstatedDamage(builder)?.name ?? '', language);
 
+  const flawSeparator = isSentence(content.flaws) ? '. ' : punctuation.listSeparator;
+
   return [
     builder.labelValue(labels.condition, capitalizeFirstLetter(condition, language)),
-    builder.labelValue(labels.flaws, [damage, content.flaws].filter(Boolean).join('; ')),
+    builder.labelValue(labels.flaws, [damage, content.flaws].filter(Boolean).join(flawSeparator)),
   ].filter(Boolean);
 }
 
@@ -73,8 +80,11 @@ export function draftSeoDescription(builder: SentenceBuilder, details: WordedDet
   const { content, format, voice, wording } = builder;
   const isSevere = hasSevereDefect(content);
 
-  const intro = builder.selectSentence(wording.seo.intros);
-  const conditionEntries = wordConditionEntries(builder);
+  const workingDetail = details.find(detail => detail.factKey === 'working');
+  const { intros, newIntros = intros } = wording.seo;
+
+  const intro = builder.selectSentence(content.condition === 'new' ? newIntros : intros);
+  const conditionEntries = wordConditionEntries(builder, workingDetail);
   const firstParagraph = builder.joinSentences([
     intro,
     builder.fillSentence(content.fault ? wording.faults[content.fault].sentence : ''),
@@ -83,7 +93,9 @@ export function draftSeoDescription(builder: SentenceBuilder, details: WordedDet
   const lines = joinNodes('\n', [
     // These repeat the first sentence, so they are the first to be dropped.
     ...wordIdentityLines(builder).map(text => ({ text, rank: RANKS.synonym })),
-    ...details.map(detail => ({ text: wordDetailLine(builder, detail), rank: detail.rank })),
+    ...details
+      .filter(detail => detail !== workingDetail)
+      .map(detail => ({ text: wordDetailLine(builder, detail), rank: detail.rank })),
     ...(isSevere ? [] : conditionEntries.map(entry => format.bullet + entry)),
     builder.priceText &&
       formatLine(builder, builder.selectPhrase(wording.seo.priceLabels), builder.priceText),

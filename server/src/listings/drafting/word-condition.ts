@@ -30,6 +30,11 @@ export function findUnstatedDamage({
   return damage && !mentionsPhrase(content.flaws, damage.name) ? damage : undefined;
 }
 
+/** "Scuff on the left toe" stands alone. "zipper" needs an introduction, and keeps its lower case. */
+export function isSentence(flaws: string): boolean {
+  return /^\p{Lu}\S* /u.test(flaws);
+}
+
 /** Every known defect, as required sentences. */
 export function wordDefects(
   builder: SentenceBuilder,
@@ -39,7 +44,9 @@ export function wordDefects(
   return [
     builder.fillSentence(content.fault ? wording.faults[content.fault].sentence : ''),
     builder.fillSentence(findUnstatedDamage(builder)?.sentence ?? ''),
-    builder.selectSentence(styleWording.flaws, { flaws: content.flaws }),
+    isSentence(content.flaws)
+      ? builder.finishSentence(content.flaws)
+      : builder.selectSentence(styleWording.flaws, { flaws: content.flaws }),
     builder.fillSentence(getWearNote(content, styleWording.wear)),
     builder.fillSentence(getCosmeticCondition(builder)),
   ].filter(Boolean);

@@ -1,6 +1,6 @@
 import type { FactKey } from '@tagworth/contract';
 import type { Detail, TextDetailKind } from '../content/listing-content';
-import { RANKS } from '../draft';
+import { type OptionalPhrase, RANKS } from '../draft';
 import { containsWords } from '../text-matching';
 import type { Alternatives, DetailWording } from '../wording/wording';
 import { lowercaseFirstLetter } from './letter-case';
@@ -59,32 +59,54 @@ function removeLeadingLabel(text: string, label: string): string {
 }
 
 function getKeyword(detail: TextDetail, forms: Forms, builder: SentenceBuilder): string {
-  if (detail.factKey === 'size' && (detail.kind === 'size' || !MEASUREMENT.test(forms.value))) {
-    const { brief = '' } =
-      builder.wording.details[detail.kind === 'frameSize' ? 'size' : detail.kind];
-    return forms.inlineValue && builder.fillTemplate(brief, { value: forms.inlineValue });
+  const { value, inlineValue, brief } = forms;
+  switch (detail.kind) {
+    case 'size':
+    case 'shoeSize':
+      return brief;
+    case 'objectSize':
+    case 'caseSize':
+    case 'screenSize':
+      return MEASUREMENT.test(value) ? inlineValue : brief;
+    case 'frameSize':
+      return (
+        inlineValue && builder.fillTemplate(builder.wording.details.size.brief ?? '', { value })
+      );
+    case 'year':
+      return /^\d{2,4}s$/.test(value) ? value : inlineValue;
+    default:
+      return inlineValue;
   }
-  if (detail.factKey === 'year' && /^\d{2,4}s$/.test(forms.value)) {
-    return forms.value;
-  }
-  // "3rd" or "Deluxe" means nothing without its label.
-  return detail.kind === 'edition' && !forms.value.includes(' ') ? '' : forms.inlineValue;
 }
 
 function createTextForms(builder: SentenceBuilder, detail: TextDetail): Forms {
   const { language, wording, content } = builder;
-  const detailWording = wording.details[detail.kind];
+  const detailWording = wording.details[detail.kind] ?? wording.details.size;
   const value = removeLeadingLabel(detail.text, detailWording.label);
-  const isCommonNoun = COMMON_NOUN_KINDS.includes(detail.kind) && !detail.startsWithBrand;
+  // "One size", "54cm frame" and "First edition" need no label.
+  const containsLabel = detailWording.label
+    .split(' ')
+    .some(word => word.length > 3 && containsWords(value, word));
+  const isName = detail.startsWithBrand || /^\S+ \p{Lu}\p{Ll}/u.test(value);
+  const isCommonNoun = (containsLabel || COMMON_NOUN_KINDS.includes(detail.kind)) && !isName;
   const casedValue = isCommonNoun ? lowercaseFirstLetter(value, language, wording.grammar) : value;
   const inlineValue = detail.isPhrase ? casedValue : '';
   const forms = createForms(builder, detailWording, value, inlineValue);
 
-  // "One size", "54cm frame" and "First edition" label themselves.
-  if (detailWording.label.split(' ').some(word => word.length > 3 && containsWords(value, word))) {
+  if (containsLabel) {
     const sentence = builder.finishSentence(value);
     const brief = detail.kind === 'included' ? '' : inlineValue;
     return { ...forms, inlineValue: '', keyword: inlineValue, brief, clause: '', sentence };
+  }
+  if (detail.kind === 'edition') {
+    // "2nd" and "Deluxe" need the word "edition". "UK pressing" does not.
+    const brief = /^(\S+|.*(ary|'s|’s))$/.test(value) ? forms.brief : inlineValue;
+    return {
+      ...forms,
+      keyword: brief,
+      brief,
+      sentence: builder.finishSentence(brief) || forms.sentence,
+    };
   }
   // Beside a metal, the material is a stone or a trim, not what the item is made of.
   const isPartMaterial =
@@ -101,7 +123,7 @@ function createTextForms(builder: SentenceBuilder, detail: TextDetail): Forms {
 }
 
 function createDetailForms(builder: SentenceBuilder, detail: Detail): Forms {
-  const { colors, details, grammar, metals, statuses } = builder.wording;
+  const { colors, details, grammar, labels, metals, statuses } = builder.wording;
   switch (detail.source) {
     case 'text':
       return createTextForms(builder, detail);
@@ -113,9 +135,9 @@ function createDetailForms(builder: SentenceBuilder, detail: Detail): Forms {
     case 'metal':
       return createForms(builder, details.metal, metals[detail.metal], metals[detail.metal]);
     case 'status': {
-      const status = statuses[detail.status];
+      const status = statuses[detail.status] ?? statuses.works;
       const value = builder.fillTemplate(status.value);
-      const forms = createForms(builder, status, value, value);
+      const forms = createForms(builder, { label: labels.condition, ...status }, value, value);
       return { ...forms, keyword: forms.brief };
     }
   }
@@ -138,19 +160,21 @@ export function wordDetails(builder: SentenceBuilder): WordedDetail[] {
   });
 }
 
-/** The sentence for a detail that has no inline form. `includedTemplates` word a list of accessories. */
-export function getDetailSentence(
+/** Whether an `included` fact is a statement ("No charger"), which needs no label. */
+export function isStatement({ wording }: SentenceBuilder, detail: WordedDetail): boolean {
+  return detail.factKey === 'included' && wording.grammar.statementPattern.test(detail.value);
+}
+
+/** For a detail that has no inline form. `includedTemplates` word a list of accessories. */
+export function wordDetailSentence(
   builder: SentenceBuilder,
   detail: WordedDetail,
   includedTemplates: Alternatives,
-): string {
-  if (detail.factKey !== 'included') {
-    return detail.sentence;
+): OptionalPhrase {
+  const { factKey, value, inlineValue, sentence, rank } = detail;
+  if (isStatement(builder, detail)) {
+    return { text: builder.finishSentence(value), rank };
   }
-  if (builder.wording.grammar.statementPattern.test(detail.value)) {
-    return builder.finishSentence(detail.value);
-  }
-  return (
-    builder.selectSentence(includedTemplates, { value: detail.inlineValue }) || detail.sentence
-  );
+  const templates = factKey === 'included' ? includedTemplates : [];
+  return { text: builder.selectSentence(templates, { value: inlineValue }) || sentence, rank };
 }

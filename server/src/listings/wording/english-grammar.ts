@@ -33,7 +33,7 @@ export const ENGLISH_GRAMMAR: Grammar = {
   statementPattern:
     /^(all|has|just|not?|with|without)\b|\b(comes?|complete|includ\w+|missing|only|present|sealed|is|are)\b/i,
   partPattern:
-    /\b(back|band|base|blade|body|bracelet|case|cover|frame|handles?|legs|lining|seats?|shade|shell|soles?|strap|top|uppers?|upholstery)\b/i,
+    /\b(back|band|base|blade|body|bracelet|case|cover|frame|handles?|legs|lining|seats?|shade|shell|soles?|strap|synthetic|top|uppers?|upholstery)\b/i,
   pluralizeNoun,
   toTitleCase,
   typeNames: {

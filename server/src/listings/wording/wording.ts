@@ -21,7 +21,8 @@ export type Template = string;
 /** Interchangeable templates. `variant` selects one. */
 export type Alternatives = Template[];
 
-export type NamePart = 'set' | 'vintage' | 'brand' | 'model' | 'color' | 'material' | 'type';
+export type NamePart =
+  'set' | 'vintage' | 'brand' | 'model' | 'color' | 'metal' | 'material' | 'type';
 export type WornCondition = Extract<Condition, 'fair' | 'poor'>;
 
 export interface Grammar {
@@ -48,7 +49,7 @@ export interface Punctuation {
   lastClauseSeparator: string;
   labelSeparator: string;
   /** Replaces the marketplace's title separators. */
-  titleSeparator?: string;
+  titleSeparators?: [afterName: string, betweenFacts: string];
 }
 
 export const LATIN_PUNCTUATION = {
@@ -66,6 +67,12 @@ export interface DetailWording {
   brief?: Template;
   /** Premium: a clause of `premium.clauseSentence`. Takes `{value}`. */
   clause?: Template;
+}
+
+export interface StatusWording extends Required<Omit<DetailWording, 'label'>> {
+  /** A working status has none: its value is added to the condition's line. */
+  label?: string;
+  value: Template;
 }
 
 /** The sentences that end a listing on one marketplace, by style. */
@@ -121,8 +128,13 @@ export interface Wording {
     | 'flaws',
     string
   >;
-  details: Record<TextDetailKind, DetailWording>;
-  statuses: Record<Status, Required<DetailWording> & { value: Template }>;
+  /** `shoeSize` defaults to `size`. */
+  details: Record<Exclude<TextDetailKind, 'shoeSize'>, DetailWording> & {
+    shoeSize?: DetailWording;
+  };
+  /** `runs` and `plays` default to `works`. */
+  statuses: Record<Exclude<Status, 'runs' | 'plays'>, StatusWording> &
+    Partial<Record<Status, StatusWording>>;
   colors: Record<Color, Template>;
   metals: Record<Metal, string>;
   usages: Record<Exclude<Usage, 'displayed'>, { used: Template; unused: Template }>;
@@ -136,7 +148,8 @@ export interface Wording {
   fastSale: {
     leads: Alternatives;
     leadsWithoutPrice: Alternatives;
-    conditions: Record<Condition, Alternatives>;
+    /** The item's name with its condition. */
+    summaries: Record<Condition, Alternatives>;
     /** Stated when a fair or poor item has no flaw on record. */
     wear: Record<WornCondition, Template>;
     flaws: Alternatives;
@@ -144,13 +157,18 @@ export interface Wording {
   };
   seo: {
     intros: Alternatives;
+    /** Replace `intros` for a new item. */
+    newIntros?: Alternatives;
     conditions: Record<Condition, Alternatives>;
     wear: Record<WornCondition, Template>;
     priceLabels: Alternatives;
   };
   premium: {
-    /** Take `{condition}`. */
+    /** For an item with few facts. Take `{condition}`. */
     intros: Alternatives;
+    /** For an item with more facts. One that takes `{clauses}` replaces the first `clauseSentence`. */
+    detailedIntros: Alternatives;
+    conditionSentence: Template;
     conditions: Record<Condition, Alternatives>;
     /** Takes `{clauses}`. */
     clauseSentence: Template;
