@@ -1,0 +1,79 @@
+import type { Catalog } from '../../catalog/catalog';
+import type { CatalogBrand, CatalogModel } from '../../catalog/catalog-entries';
+import { computeDotProduct } from '../math';
+import type { PhotoObservation, TextLine } from '../observation/photo-observation';
+import { AppearanceMatcher, readImageClasses, type TypeAppearance } from './appearance-matcher';
+import { type CoverHeading, findCoverHeadings } from './cover-text';
+import { findModelNumbers, type PrintedModelNumber } from './label-fields';
+import { findIsbn } from './printed-facts';
+import { listPhrases, type PrintedName, PrintedNameFinder } from './printed-names';
+import { removeDuplicateLines } from './text-layout';
+import { readTypeCues, type TypeCues } from './type-cues';
+import { TypeWordScorer, type TypeWordScores } from './type-words';
+import { ORDINARY_WORDS } from './vocabulary';
+
+export type TypeEvidence = Pick<TypeCues, 'type' | 'lineage'> & TypeAppearance & TypeWordScores;
+
+/** A photo's observation in the catalog's terms. Nothing in it depends on fitted coefficients. */
+export interface PhotoEvidence extends Pick<PhotoObservation, 'barcode' | 'color' | 'quality'> {
+  /** The classifier's features as a unit vector: the input of the fitted heads. */
+  embedding: number[];
+  sceneShare: number;
+  peakLogit: number;
+  types: TypeEvidence[];
+  lines: TextLine[];
+  brands: PrintedName<CatalogBrand>[];
+  models: PrintedName<CatalogModel>[];
+  modelNumbers: PrintedModelNumber[];
+  headings: CoverHeading[];
+  isbn: string | undefined;
+}
+
+export class EvidenceCollector {
+  private readonly typeCues: TypeCues[];
+  private readonly appearanceMatcher: AppearanceMatcher;
+  private readonly wordScorer: TypeWordScorer;
+  private readonly nameFinder: PrintedNameFinder;
+
+  constructor(catalog: Catalog) {
+    this.typeCues = readTypeCues(catalog);
+    this.appearanceMatcher = new AppearanceMatcher(readImageClasses(), this.typeCues);
+    this.wordScorer = new TypeWordScorer(this.typeCues);
+    this.nameFinder = new PrintedNameFinder(catalog, ORDINARY_WORDS);
+  }
+
+  collectEvidence(observation: PhotoObservation): PhotoEvidence {
+    const { classLogits, features, textLines, barcode, color, quality } = observation;
+    const lines = removeDuplicateLines(textLines);
+    const phrases = listPhrases(textLines);
+    const appearances = this.appearanceMatcher.matchTypes(classLogits);
+    const wordScores = this.wordScorer.scoreTypes(phrases);
+    return {
+      barcode,
+      color,
+      quality,
+      embedding: createEmbedding(features),
+      sceneShare: this.appearanceMatcher.measureSceneShare(classLogits),
+      peakLogit: Math.max(...classLogits),
+      types: this.typeCues.map(({ type, lineage }, index) => ({
+        type,
+        lineage,
+        ...appearances[index]!,
+        ...wordScores[index]!,
+      })),
+      lines,
+      brands: this.nameFinder.findBrands(phrases),
+      models: this.nameFinder.findModels(phrases),
+      modelNumbers: findModelNumbers(lines),
+      headings: findCoverHeadings(lines),
+      isbn: findIsbn(barcode, textLines),
+    };
+  }
+}
+
+/** The square root keeps a few strong features from dominating the distance between photos. */
+function createEmbedding(features: number[]): number[] {
+  const roots = features.map(Math.sqrt);
+  const length = Math.sqrt(computeDotProduct(roots, roots)) || 1;
+  return roots.map(root => root / length);
+}

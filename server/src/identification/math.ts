@@ -1,0 +1,55 @@
+export type Vector = ArrayLike<number>;
+
+export function clamp(value: number, minimum: number, maximum: number): number {
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
+export function computeSigmoid(logOdds: number): number {
+  return 1 / (1 + Math.exp(-logOdds));
+}
+
+export function computeSoftmax(logits: Vector, temperature = 1): number[] {
+  const values = Array.from(logits);
+  const maxLogit = Math.max(...values);
+  return normalizeWeights(values.map(logit => Math.exp((logit - maxLogit) / temperature)));
+}
+
+/** Scales non-negative weights so that they sum to 1. */
+export function normalizeWeights(weights: number[]): number[] {
+  const total = weights.reduce((sum, weight) => sum + weight, 0);
+  return weights.map(weight => weight / total);
+}
+
+export function computeDotProduct(left: Vector, right: Vector): number {
+  let product = 0;
+  for (let index = 0; index < left.length; index++) {
+    product += left[index]! * right[index]!;
+  }
+  return product;
+}
+
+export function computeMeanVector(vectors: readonly Vector[]): number[] {
+  return Array.from(
+    { length: vectors[0]?.length ?? 0 },
+    (_, index) => sumBy(vectors, vector => vector[index]!) / vectors.length,
+  );
+}
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+/** Returns the first item with the highest score, or undefined when `items` is empty. */
+export function findMaxBy<Item>(
+  items: Iterable<Item>,
+  getScore: (item: Item) => number,
+): Item | undefined {
+  let best: { item: Item; score: number } | undefined;
+  for (const item of items) {
+    const score = getScore(item);
+    if (!best || score > best.score) {
+      best = { item, score };
+    }
+  }
+  return best?.item;
+}
