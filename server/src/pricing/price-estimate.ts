@@ -6,6 +6,8 @@ export interface PriceQuery {
   quantity: number;
   /** The seller's facts, including the answers to price questions. */
   facts: Facts;
+  /** Further text about the item, such as a sale's title. Read like the model and the facts. */
+  description?: string;
 }
 
 export type PriceEstimate = Prices &
