@@ -31,3 +31,6 @@ export const errorBodySchema = z.object({
   cause: notIdentifiedCauseSchema.optional(),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;
+
+/** The public path of the photo that `POST /valuations/demo` values. */
+export const DEMO_PHOTO_URL_PATH = '/media/demo.jpg';
