@@ -25,6 +25,10 @@ export async function decodePhoto(fileContent: Buffer): Promise<RgbImage> {
   const metadata = await sharp(fileContent, { limitInputPixels: false })
     .metadata()
     .catch(throwUnreadablePhoto);
+  // SVG is not a photo, and its rendering time is not bounded by its size.
+  if (metadata.format === 'svg') {
+    throwUnreadablePhoto();
+  }
   if (metadata.width * metadata.height > MAX_PHOTO_PIXELS) {
     throw new ApiException(
       'photo_too_large',
@@ -59,7 +63,7 @@ async function openHeic(fileContent: Buffer): Promise<Sharp> {
   return sharp(data, { raw: { width, height, channels: 4 } });
 }
 
-function throwUnreadablePhoto(cause: unknown): never {
+function throwUnreadablePhoto(cause?: unknown): never {
   throw new ApiException(
     'unreadable_photo',
     'The file is not a complete JPEG, PNG, HEIC, WebP or AVIF image.',

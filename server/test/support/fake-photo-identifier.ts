@@ -1,3 +1,5 @@
+import { EventEmitter, once } from 'node:events';
+import { vi } from 'vitest';
 import {
   type Identification,
   type IdentificationResult,
@@ -33,4 +35,21 @@ export class FakePhotoIdentifier extends PhotoIdentifier {
     const sources = { ...previous.sources, model: 'printed' as const };
     return { status: 'identified', identification: { ...previous, model: 'F-91W', sources } };
   }
+}
+
+/** Makes every `identifyItem` call wait until `resume` is called. */
+export function pauseIdentification(identifier: PhotoIdentifier) {
+  const events = new EventEmitter();
+  const resumed = once(events, 'resume');
+  const spy = vi.spyOn(identifier, 'identifyItem').mockImplementation(async () => {
+    await resumed;
+    return { status: 'identified', identification: WATCH_IDENTIFICATION };
+  });
+  return {
+    waitForAbortSignal: () => vi.waitUntil(() => spy.mock.lastCall?.[1], 30_000),
+    resume() {
+      spy.mockRestore();
+      events.emit('resume');
+    },
+  };
 }

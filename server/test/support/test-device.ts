@@ -23,6 +23,11 @@ export function createTestDevice(serverUrl: string, headers: Record<string, stri
     id,
     http,
     scanPhoto: (options = {}) => uploadPhoto('/valuations', options),
+    /** Resolves to the sorted response statuses. */
+    async scanConcurrently(scanCount: number, options = {}) {
+      const scans = Array.from({ length: scanCount }, () => uploadPhoto('/valuations', options));
+      return (await Promise.all(scans)).map(response => response.status).sort();
+    },
     addCloseUp: (valuation, options = {}) =>
       uploadPhoto(`/valuations/${valuation.id}/photos`, options),
     repriceValuation: ({ id: valuationId, brand, model, condition }, edits = {}) =>
