@@ -1,4 +1,4 @@
-import { type CsvTable, readTableRows } from './csv-table';
+import { type CsvTable, readTableRows, type TableRow } from './csv-table';
 import { type DecimalSeparator, inferDecimalSeparator } from './parse-amount';
 import { type DateOrder, inferDateOrder } from './parse-date';
 
@@ -6,6 +6,19 @@ import { type DateOrder, inferDateOrder } from './parse-date';
 export interface FileNotation {
   dateOrder: DateOrder;
   decimalSeparator: DecimalSeparator;
+}
+
+export const DEFAULT_NOTATION: FileNotation = { dateOrder: 'month-first', decimalSeparator: '.' };
+
+export function dependsOnNotation({
+  date = '',
+  price = '',
+  newPrice = '',
+}: TableRow['fields']): boolean {
+  return (
+    inferDateOrder(date) !== null ||
+    [price, newPrice].some(text => inferDecimalSeparator(text) === 'ambiguous')
+  );
 }
 
 /** Collects what one column's values prove about its notation. */
@@ -55,10 +68,10 @@ export async function resolveFileNotation(
         'Pass --date-order month-first or --date-order day-first.',
         documentedDateOrder,
       ) ??
-      'month-first',
+      DEFAULT_NOTATION.dateOrder,
     decimalSeparator:
       options.decimalSeparator ??
       priceEvidence.resolveNotation('Pass --decimal-separator "." or --decimal-separator ",".') ??
-      '.',
+      DEFAULT_NOTATION.decimalSeparator,
   };
 }

@@ -1,6 +1,11 @@
-import { openCsvTable, readTableRows } from './csv-table';
+import { type CsvTable, openCsvTable, readTableRows } from './csv-table';
 import { MARKET_FILE_LAYOUTS } from './file-layouts';
-import { type FileNotation, resolveFileNotation } from './file-notation';
+import {
+  DEFAULT_NOTATION,
+  dependsOnNotation,
+  type FileNotation,
+  resolveFileNotation,
+} from './file-notation';
 import type { MarketFileRow } from './market-record';
 import { MarketRowParser } from './market-row-parser';
 import { summarizeOrders } from './order-summaries';
@@ -10,7 +15,7 @@ export interface MarketFileOptions extends Partial<FileNotation> {
   onProgress?: (bytesRead: number) => void;
 }
 
-/** Streams a records file or a marketplace's sales export. An unreadable or ambiguous file throws before the first row. */
+/** Streams a records file or a marketplace's sales export. Throws when the file is unreadable or ambiguous. */
 export async function* readMarketFile(
   filePath: string,
   options: MarketFileOptions = {},
@@ -21,13 +26,10 @@ export async function* readMarketFile(
       'No header row found. Expected the columns source, kind, observed_on, title, price and currency, or a sales export from eBay, Poshmark, Mercari, Depop or Etsy.',
     );
   }
-  const notation = await resolveFileNotation(table, options);
-  const rowParser = new MarketRowParser(
-    table.layout,
-    notation,
-    await summarizeOrders(table, notation.decimalSeparator),
-  );
 
+  // Resolving the notation costs a second pass, which most files never need.
+  const defaultParser = await createRowParser(table, DEFAULT_NOTATION);
+  let resolvedParser: MarketRowParser | undefined;
   let reportedBytes = 0;
   for await (const row of readTableRows(table)) {
     const { fields, lineNumber, bytesRead } = row;
@@ -39,9 +41,17 @@ export async function* readMarketFile(
     if (isFooter) {
       continue;
     }
-    const result = rowParser.parseRow(row);
+    if (!resolvedParser && dependsOnNotation(fields)) {
+      resolvedParser = await createRowParser(table, await resolveFileNotation(table, options));
+    }
+    const result = (resolvedParser ?? defaultParser).parseRow(row);
     yield typeof result === 'string'
       ? { status: 'skipped', lineNumber, cause: result }
       : { status: 'parsed', lineNumber, record: result };
   }
+}
+
+async function createRowParser(table: CsvTable, notation: FileNotation): Promise<MarketRowParser> {
+  const ordersById = await summarizeOrders(table, notation.decimalSeparator);
+  return new MarketRowParser(table.layout, notation, ordersById);
 }
