@@ -77,6 +77,8 @@ export interface FileCache {
   downloadFile(url: string, fileName: string): Promise<string>;
   /** Renders `view`, which needs `collapsable={false}` on Android, to a PNG file and resolves to its URI. */
   captureView(view: View): Promise<string>;
+  /** Deletes downloaded, captured and shared files, and temporary photos. */
+  deleteAllFiles(): Promise<void>;
 }
 
 export interface SharedFile {

@@ -3,18 +3,22 @@ import {
   copyFile,
   mkdir,
   mkdtemp,
+  readdir,
   readFile,
   rename,
   rm,
+  stat,
   unlink,
   writeFile,
 } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { Platform } from 'react-native';
 import { createFileCache } from './createFileCache';
 import { createPhotoStore } from './createPhotoStore';
 import { createShareSheet } from './createShareSheet';
+import { getCacheDirectory } from './files';
 
 /** blob-util's `fs` on Node's, with the stricter behavior of the two platforms for each call. */
 function createFileSystem(containerDirectory: string) {
@@ -24,8 +28,10 @@ function createFileSystem(containerDirectory: string) {
       CacheDir: `${containerDirectory}/Caches`,
     },
     exists: async path => existsSync(path),
-    mkdir,
-    unlink,
+    isDir: async path => (await stat(path)).isDirectory(),
+    ls: readdir,
+    mkdir: path => mkdir(path, { recursive: true }),
+    unlink: path => rm(path, { recursive: true }),
     cp: (source, destination) => copyFile(source, destination, constants.COPYFILE_EXCL),
   };
 }
@@ -39,9 +45,13 @@ beforeEach(async () => {
   fs = createFileSystem(`${rootDirectory}/container`);
   await mkdir(fs.dirs.DocumentDir, { recursive: true });
   await mkdir(fs.dirs.CacheDir);
+  await mkdir(`${rootDirectory}/container/tmp`);
 });
 
-afterEach(() => rm(rootDirectory, { recursive: true }));
+afterEach(async () => {
+  jest.restoreAllMocks();
+  await rm(rootDirectory, { recursive: true });
+});
 
 async function createSourceFile(content = 'content'): Promise<string> {
   await writeFile(`${rootDirectory}/source`, content);
@@ -107,7 +117,7 @@ describe('file cache', () => {
   function downloadWithStatus(status: number) {
     const config = ({ path }) => ({
       async fetch() {
-        await mkdir(dirname(path));
+        await mkdir(dirname(path), { recursive: true });
         await writeFile(path, 'response body');
         return { info: () => ({ status }) };
       },
@@ -125,15 +135,43 @@ describe('file cache', () => {
   test('discards the body of an HTTP error', async () => {
     await expect(downloadWithStatus(404)).rejects.toThrow('HTTP status 404');
 
-    expect(existsSync(`${fs.dirs.CacheDir}/downloads/report.pdf`)).toBe(false);
+    expect(existsSync(`${getCacheDirectory(fs)}/downloads/report.pdf`)).toBe(false);
   });
 
-  test.each(['/tmp/card.png', 'file:///tmp/card.png'])(
-    'converts the capture result %s to a file URI',
-    async captureResult => {
-      const fileCache = createFileCache({ fs }, async () => captureResult);
+  test.each([
+    ['URI', uri => uri],
+    ['path', fileURLToPath],
+  ])('moves a capture, returned as a %s, into the cache', async (_kind, convertUri) => {
+    const sourceUri = await createSourceFile();
 
-      expect(await fileCache.captureView({})).toBe('file:///tmp/card.png');
+    const uri = await createFileCache({ fs }, async () => convertUri(sourceUri)).captureView({});
+
+    expect(await readUri(uri)).toBe('content');
+    expect(existsSync(fileURLToPath(sourceUri))).toBe(false);
+  });
+
+  test('deleteAllFiles deletes downloads', async () => {
+    const uri = await downloadWithStatus(200);
+
+    await createFileCache({ fs }, jest.fn()).deleteAllFiles();
+
+    expect(existsSync(fileURLToPath(uri))).toBe(false);
+  });
+
+  test.each([
+    ['ios', 'tmp'],
+    ['android', 'Caches'],
+  ])(
+    "deleteAllFiles on %s deletes temporary photos but no library's directory",
+    async (platform, directoryName) => {
+      jest.replaceProperty(Platform, 'OS', platform);
+      const directory = `${rootDirectory}/container/${directoryName}`;
+      await writeFile(`${directory}/photo.jpg`, 'content');
+      await mkdir(`${directory}/library`);
+
+      await createFileCache({ fs }, jest.fn()).deleteAllFiles();
+
+      expect(await readdir(directory)).toEqual(['library']);
     },
   );
 });
@@ -150,7 +188,7 @@ describe('share sheet', () => {
     await shareCard(open);
 
     const [{ url }] = open.mock.calls[0];
-    expect(fileURLToPath(url)).toBe(`${fs.dirs.CacheDir}/shared/card #1.png`);
+    expect(fileURLToPath(url)).toBe(`${fs.dirs.CacheDir}/tagworth/shared/card #1.png`);
     expect(await readUri(url)).toBe('content');
   });
 

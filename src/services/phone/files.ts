@@ -4,6 +4,11 @@ const FILE_SCHEME = 'file://';
 
 export type FileSystem = Pick<FS, 'dirs' | 'exists' | 'mkdir' | 'cp' | 'unlink'>;
 
+/** Holds the cached files that the app writes itself, apart from those of its libraries. */
+export function getCacheDirectory(fs: FileSystem): string {
+  return `${fs.dirs.CacheDir}/tagworth`;
+}
+
 export function convertPathToUri(path: string): string {
   return FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');
 }
