@@ -7,7 +7,7 @@ export default defineConfig({
     target: 'node20',
     sourcemap: true,
     rolldownOptions: {
-      input: ['src/main.ts', 'src/inference-worker.ts', 'src/heic-worker.ts'],
+      input: ['src/main.ts', 'src/inference-worker.ts', 'src/heic-worker.ts', 'src/pdf-worker.ts'],
       // A flat dist/ keeps `__dirname` one level below the server's root in every chunk.
       output: { format: 'cjs', entryFileNames: '[name].js', chunkFileNames: '[name]-[hash].js' },
     },

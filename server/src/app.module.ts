@@ -8,7 +8,9 @@ import { DevicesModule } from './devices/devices.module';
 import { HealthController } from './health/health.controller';
 import { ListingsModule } from './listings/listings.module';
 import { QuotaModule } from './quota/quota.module';
+import { RankingsModule } from './rankings/rankings.module';
 import { RatesModule } from './rates/rates.module';
+import { ReportsModule } from './reports/reports.module';
 import { ValuationsModule } from './valuations/valuations.module';
 
 @Module({
@@ -19,7 +21,9 @@ import { ValuationsModule } from './valuations/valuations.module';
     DevicesModule,
     ListingsModule,
     QuotaModule,
+    RankingsModule,
     RatesModule,
+    ReportsModule,
     ValuationsModule,
   ],
   controllers: [HealthController],

@@ -1,0 +1,146 @@
+import { Document, Image, Link, Page, Text, View } from '@react-pdf/renderer';
+import type { LabeledValue, ReportContent } from '../report-content';
+import { MARK_SVG, PRODUCT_NAME } from '../report-theme';
+import { levelStyles, styles } from './report-styles';
+
+interface ContentProps {
+  content: ReportContent;
+}
+
+interface VerificationProps extends ContentProps {
+  qrCode: Buffer;
+  verifyUrl: string;
+}
+
+interface ReportDocumentProps extends VerificationProps {
+  fontFamilies: string[];
+  photo: Buffer;
+}
+
+export function ReportDocument(props: ReportDocumentProps) {
+  const { content, fontFamilies, photo, qrCode, verifyUrl } = props;
+  return (
+    <Document
+      title={`${PRODUCT_NAME} · ${content.title} ${content.code.value}`}
+      author={PRODUCT_NAME}
+      creator={PRODUCT_NAME}
+      language={content.language}
+    >
+      {/* Without wrapping, content that exceeds A4 lengthens the page instead of adding one. */}
+      <Page size="A4" wrap={false} style={[styles.page, { fontFamily: fontFamilies }]}>
+        <View style={styles.header}>
+          <Image src={MARK_SVG} style={styles.mark} />
+          <Text style={styles.productName}>{PRODUCT_NAME}</Text>
+          <Text style={styles.documentTitle}>{content.title}</Text>
+        </View>
+
+        {content.editNotice && (
+          <View style={[styles.editNotice, levelStyles.medium]}>
+            <Text style={styles.strong}>{content.editNotice.title}</Text>
+            <Text>{content.editNotice.body}</Text>
+          </View>
+        )}
+
+        <View style={styles.columns}>
+          <View style={styles.photoFrame}>
+            <Image src={photo} cache={false} style={styles.photo} />
+          </View>
+          <View style={styles.column}>
+            <Text style={styles.itemName}>{content.itemName}</Text>
+            {content.details.map(detail => (
+              <DetailRow key={detail.label} {...detail} />
+            ))}
+          </View>
+        </View>
+
+        <Prices content={content} />
+        <Explanations content={content} />
+        <Verification content={content} qrCode={qrCode} verifyUrl={verifyUrl} />
+
+        <View style={styles.footer}>
+          <Text style={styles.strong}>{content.disclaimer}</Text>
+          <Text style={styles.muted}>{content.validity.body}</Text>
+        </View>
+      </Page>
+    </Document>
+  );
+}
+
+function DetailRow({ label, value }: LabeledValue) {
+  return (
+    <View style={styles.detailRow}>
+      <Text style={styles.rowLabel}>{label}</Text>
+      <Text style={styles.column}>{value}</Text>
+    </View>
+  );
+}
+
+function Prices({ content: { resaleRange, otherPrices } }: ContentProps) {
+  return (
+    <View>
+      <View style={styles.range}>
+        <View style={styles.rangeHeading}>
+          <Text style={styles.strong}>{resaleRange.label}</Text>
+          <Text style={styles.rangeExplanation}>{resaleRange.explanation}</Text>
+        </View>
+        <Text style={styles.rangeValue}>{resaleRange.value}</Text>
+        {resaleRange.qualifiers !== '' && (
+          <Text style={styles.strong}>{resaleRange.qualifiers}</Text>
+        )}
+      </View>
+      <View style={styles.otherPrices}>
+        {otherPrices.map(({ label, value }) => (
+          <View key={label} style={styles.column}>
+            <Text style={styles.muted}>{label}</Text>
+            <Text style={styles.otherPriceValue}>{value}</Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function Explanations({ content: { confidence, explanations } }: ContentProps) {
+  return (
+    <View style={styles.explanations}>
+      <View style={styles.explanation}>
+        <View style={styles.confidenceHeading}>
+          <Text style={styles.explanationTitle}>{confidence.title}</Text>
+          <Text style={[styles.badge, levelStyles[confidence.level]]}>{confidence.score}</Text>
+        </View>
+        <Text style={styles.muted}>{confidence.body}</Text>
+      </View>
+      {explanations.map(({ title, body }) => (
+        <View key={title} style={styles.explanation}>
+          <Text style={styles.explanationTitle}>{title}</Text>
+          <Text style={styles.muted}>{body}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function Verification({ content, qrCode, verifyUrl }: VerificationProps) {
+  return (
+    <View style={styles.verification}>
+      <Image src={qrCode} cache={false} style={styles.qrCode} />
+      <View style={styles.column}>
+        <Text style={styles.explanationTitle}>{content.scanPrompt.title}</Text>
+        <Text style={styles.muted}>{content.scanPrompt.body}</Text>
+        <Link href={verifyUrl} style={styles.link}>
+          {verifyUrl}
+        </Link>
+        <View style={styles.metadataRow}>
+          <Text style={styles.rowLabel}>{content.code.label}</Text>
+          <Text style={styles.code}>{content.code.value}</Text>
+        </View>
+        {content.metadata.map(({ label, value }) => (
+          <View key={label} style={styles.metadataRow}>
+            <Text style={styles.rowLabel}>{label}</Text>
+            <Text style={styles.column}>{value}</Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,106 @@
+import type { ReportText } from './en';
+
+export const ja: ReportText = {
+  labelSeparator: '：',
+  listSeparator: '、',
+  title: '価格評価レポート',
+  validity: {
+    title: 'このレポートは有効です',
+    body: '「有効」とは、Tagworthがこのレポートを発行したことを意味します。品物の検品や真贋の鑑定は行っていません。',
+  },
+  notFound: {
+    title: 'レポートが見つかりません',
+    body: 'このコードのレポートはありません。10文字のコードを確認するか、出品者に新しいレポートを依頼してください。ここで確認できない書類は信用しないでください。',
+  },
+  edits: { editedBySeller: '出品者が編集した項目', photoIdentifiedAs: '写真からの判定' },
+  fields: {
+    itemType: '種類',
+    brand: 'ブランド',
+    model: 'モデル',
+    condition: '状態',
+    quantity: '数量',
+    working: '動作',
+    storage: 'ストレージ',
+    carrierLock: 'SIMロック',
+    battery: 'バッテリー',
+    metal: '金属',
+  },
+  conditions: {
+    new: '新品',
+    like_new: '新品同様',
+    good: '良好',
+    fair: '使用感あり',
+    poor: '状態が悪い',
+  },
+  factValues: {
+    yes: '動作する',
+    partly: '一部のみ動作',
+    no: '動作しない',
+    unlocked: 'SIMフリー',
+    locked: 'ロックあり',
+    included: '付属',
+    not_included: '付属なし',
+    base_metal: '貴金属以外',
+    plated: 'メッキ',
+    silver: 'シルバー',
+    gold: 'ゴールド',
+    platinum: 'プラチナ',
+  },
+  prices: {
+    resaleRange: '中古相場',
+    rangeExplanation: '想定される売却価格の中央50%の範囲',
+    quickSale: '即売価格',
+    listPrice: '出品価格',
+    newPrice: '新品価格',
+    unknown: '不明',
+    ifGenuine: '正規品の場合',
+    forAll: '{quantity}点の合計',
+  },
+  confidence: {
+    title: '信頼度',
+    body: '品物の判定が正しく、相場の中央値の半分から2倍の価格で売れる確率です。出品者の編集で上がることはありません。',
+  },
+  levels: { low: '低', medium: '中', high: '高' },
+  basis: {
+    title: '価格の根拠',
+    recordCount: '件数',
+    sales: {
+      model: 'このモデルの販売実績',
+      brand: 'このブランドの類似品の販売実績',
+      type: '同じ種類の品物の販売実績',
+    },
+    asking: {
+      model: 'このモデルの出品価格',
+      brand: 'このブランドの類似品の出品価格',
+      type: '同じ種類の品物の出品価格',
+    },
+    estimate: {
+      model: 'このモデルの一般的な価格の推定です。該当する販売実績は少ないか、ありません。',
+      brand: 'このブランドの一般的な価格の推定です。該当する販売実績は少ないか、ありません。',
+      type: '同じ種類の品物の一般的な価格の推定です。該当する販売実績は少ないか、ありません。',
+    },
+  },
+  cautions: {
+    hidden_value: {
+      title: 'はるかに高い価値の可能性があります',
+      body: '素材、年代、希少性は写真では判断できません。専門家にご確認ください。',
+    },
+    often_faked: {
+      title: '正規品の場合の価格です',
+      body: 'このブランドは模倣品が多く、写真では本物であることを証明できません。',
+    },
+  },
+  metadata: {
+    code: 'レポートコード',
+    issuedDate: '発行日',
+    pricedDate: '評価日',
+    currency: '通貨',
+    exchangeRate: '為替レート',
+  },
+  scanPrompt: {
+    title: 'スキャンしてレポートを確認',
+    body: 'ページの写真と価格がこの書類と同じであることをご確認ください。',
+  },
+  openPdf: 'PDFを開く',
+  disclaimer: 'これは推定であり、鑑定や売却価格の保証ではありません。',
+};

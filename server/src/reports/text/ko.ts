@@ -1,0 +1,100 @@
+import type { ReportText } from './en';
+
+export const ko: ReportText = {
+  labelSeparator: ': ',
+  listSeparator: ', ',
+  title: '시세 평가 보고서',
+  validity: {
+    title: '유효한 보고서입니다',
+    body: '‘유효’는 Tagworth가 이 보고서를 발급했다는 뜻입니다. 물품을 검수하거나 정품 여부를 감정하지는 않았습니다.',
+  },
+  notFound: {
+    title: '보고서를 찾을 수 없습니다',
+    body: '이 코드에 해당하는 보고서가 없습니다. 코드 10자를 확인하거나 판매자에게 새 보고서를 요청하세요. 여기에서 확인되지 않는 문서는 신뢰하지 마세요.',
+  },
+  edits: { editedBySeller: '판매자가 수정한 항목', photoIdentifiedAs: '사진으로 식별한 결과' },
+  fields: {
+    itemType: '종류',
+    brand: '브랜드',
+    model: '모델',
+    condition: '상태',
+    quantity: '수량',
+    working: '작동 여부',
+    storage: '저장 용량',
+    carrierLock: '통신사 잠금',
+    battery: '배터리',
+    metal: '금속',
+  },
+  conditions: { new: '새 상품', like_new: '거의 새것', good: '좋음', fair: '보통', poor: '나쁨' },
+  factValues: {
+    yes: '작동함',
+    partly: '일부 작동',
+    no: '작동 안 함',
+    unlocked: '잠금 해제',
+    locked: '잠김',
+    included: '포함',
+    not_included: '미포함',
+    base_metal: '일반 금속',
+    plated: '도금',
+    silver: '은',
+    gold: '금',
+    platinum: '백금',
+  },
+  prices: {
+    resaleRange: '중고 시세',
+    rangeExplanation: '예상 판매가의 가운데 50% 구간',
+    quickSale: '빠른 판매가',
+    listPrice: '등록가',
+    newPrice: '새 상품 가격',
+    unknown: '알 수 없음',
+    ifGenuine: '정품인 경우',
+    forAll: '{quantity}개 전체 가격',
+  },
+  confidence: {
+    title: '신뢰도',
+    body: '물품이 올바르게 식별되고 시세 중간값의 절반에서 두 배 사이에 팔릴 확률입니다. 판매자가 수정해도 올라가지 않습니다.',
+  },
+  levels: { low: '낮음', medium: '보통', high: '높음' },
+  basis: {
+    title: '가격 근거',
+    recordCount: '건수',
+    sales: {
+      model: '이 모델의 판매 기록',
+      brand: '이 브랜드 유사 물품의 판매 기록',
+      type: '같은 종류 물품의 판매 기록',
+    },
+    asking: {
+      model: '이 모델의 판매 희망가',
+      brand: '이 브랜드 유사 물품의 판매 희망가',
+      type: '같은 종류 물품의 판매 희망가',
+    },
+    estimate: {
+      model: '이 모델의 일반적인 가격을 추정한 값입니다. 일치하는 판매 기록이 적거나 없습니다.',
+      brand: '이 브랜드의 일반적인 가격을 추정한 값입니다. 일치하는 판매 기록이 적거나 없습니다.',
+      type: '같은 종류 물품의 일반적인 가격을 추정한 값입니다. 일치하는 판매 기록이 적거나 없습니다.',
+    },
+  },
+  cautions: {
+    hidden_value: {
+      title: '가치가 훨씬 높을 수 있습니다',
+      body: '소재, 연대, 희소성은 사진으로 알 수 없습니다. 전문가에게 확인하세요.',
+    },
+    often_faked: {
+      title: '정품인 경우의 가격입니다',
+      body: '이 브랜드는 가품이 많으며, 사진만으로는 정품임을 증명할 수 없습니다.',
+    },
+  },
+  metadata: {
+    code: '보고서 코드',
+    issuedDate: '발급일',
+    pricedDate: '평가일',
+    currency: '통화',
+    exchangeRate: '환율',
+  },
+  scanPrompt: {
+    title: '스캔하여 보고서 확인',
+    body: '페이지의 사진과 가격이 이 문서와 같은지 확인하세요.',
+  },
+  openPdf: 'PDF 열기',
+  disclaimer: '이 금액은 추정치이며, 감정 결과나 보장된 판매가가 아닙니다.',
+};

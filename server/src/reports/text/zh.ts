@@ -1,0 +1,93 @@
+import type { ReportText } from './en';
+
+export const zh: ReportText = {
+  labelSeparator: '：',
+  listSeparator: '、',
+  title: '估价报告',
+  validity: {
+    title: '此报告有效',
+    body: '“有效”表示此报告由 Tagworth 出具。我们未查验该物品，也未鉴定其真伪。',
+  },
+  notFound: {
+    title: '未找到报告',
+    body: '没有与此编号对应的报告。请核对这 10 个字符，或请卖家重新生成报告。请勿轻信无法在此验证的文件。',
+  },
+  edits: { editedBySeller: '卖家修改的信息', photoIdentifiedAs: '照片识别结果' },
+  fields: {
+    itemType: '类型',
+    brand: '品牌',
+    model: '型号',
+    condition: '成色',
+    quantity: '数量',
+    working: '功能',
+    storage: '存储容量',
+    carrierLock: '网络锁',
+    battery: '电池',
+    metal: '金属',
+  },
+  conditions: { new: '全新', like_new: '几乎全新', good: '良好', fair: '一般', poor: '较差' },
+  factValues: {
+    yes: '正常',
+    partly: '部分正常',
+    no: '无法使用',
+    unlocked: '无锁',
+    locked: '有锁',
+    included: '含电池',
+    not_included: '不含电池',
+    base_metal: '普通金属',
+    plated: '镀层',
+    silver: '银',
+    gold: '金',
+    platinum: '铂金',
+  },
+  prices: {
+    resaleRange: '转售价格区间',
+    rangeExplanation: '可能成交价中居中的 50%',
+    quickSale: '速售价',
+    listPrice: '挂牌价',
+    newPrice: '全新价',
+    unknown: '未知',
+    ifGenuine: '若为正品',
+    forAll: '{quantity} 件总价',
+  },
+  confidence: {
+    title: '可信度',
+    body: '物品识别正确，且成交价在区间中点的一半至两倍之间的概率。卖家的修改不会提高此数值。',
+  },
+  levels: { low: '低', medium: '中', high: '高' },
+  basis: {
+    title: '价格依据',
+    recordCount: '记录数',
+    sales: {
+      model: '此型号的成交记录',
+      brand: '此品牌类似物品的成交记录',
+      type: '同类物品的成交记录',
+    },
+    asking: { model: '此型号的挂牌价', brand: '此品牌类似物品的挂牌价', type: '同类物品的挂牌价' },
+    estimate: {
+      model: '这是对此型号常见价格的估算。匹配的成交记录很少或没有。',
+      brand: '这是对此品牌常见价格的估算。匹配的成交记录很少或没有。',
+      type: '这是对同类物品常见价格的估算。匹配的成交记录很少或没有。',
+    },
+  },
+  cautions: {
+    hidden_value: {
+      title: '价值可能高得多',
+      body: '仅凭照片无法判断材质、年代或稀有程度，请咨询专业人士。',
+    },
+    often_faked: {
+      title: '以上价格仅适用于正品',
+      body: '此品牌仿品较多，照片无法证明物品为正品。',
+    },
+  },
+  metadata: {
+    code: '报告编号',
+    issuedDate: '出具日期',
+    pricedDate: '估价日期',
+    currency: '货币',
+    exchangeRate: '汇率',
+  },
+  scanPrompt: { title: '扫码验证此报告', body: '请核对页面上的照片和价格是否与本文件一致。' },
+  openPdf: '打开 PDF',
+  disclaimer: '此结果仅为估算，并非专业鉴定，也不保证成交价。',
+};
