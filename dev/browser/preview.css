@@ -33,3 +33,8 @@ body {
   display: flex;
   height: 100%;
 }
+
+/* On a phone, a multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}

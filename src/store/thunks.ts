@@ -54,6 +54,7 @@ export function deleteAllData(): AppThunk<Promise<void>> {
     backupKeys.forEach(key => recordStorage.queueWrite(key, null));
     await Promise.all([
       dispatch(saveChanges()),
+      device.fileCache.deleteAllFiles(),
       ...[...itemIds].map(itemId => device.photoStore.deletePhoto(getPhotoName(itemId))),
     ]);
   };

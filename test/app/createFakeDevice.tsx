@@ -75,6 +75,7 @@ export function createFakeDevice(locale: Partial<DeviceLocale> = {}) {
     clipboard: { copyText: jest.fn().mockResolvedValue(undefined) },
     fileCache: {
       downloadFile: jest.fn(async (_url: string, fileName: string) => `file:///cache/${fileName}`),
+      deleteAllFiles: jest.fn().mockResolvedValue(undefined),
       captureView: jest.fn().mockResolvedValue('file:///cache/capture.png'),
     },
     shareSheet: { shareFile: jest.fn().mockResolvedValue(undefined) },

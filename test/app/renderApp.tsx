@@ -1,7 +1,9 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
+import { getItemName } from '@tagworth/contract';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
-import { profileUpdated, saveChanges } from '../../src/store';
+import type { PricedItem } from '../../src/domain';
+import { itemAdded, profileUpdated, saveChanges } from '../../src/store';
 import type { AppServices } from '../../src/types/services';
 import { startRuntime } from './createTestServices';
 
@@ -13,6 +15,16 @@ export async function renderApp(services: AppServices, actions: UnknownAction[] 
 
   render(<App services={services} />);
   await screen.findAllByRole('heading');
+}
+
+/** Launches the app with `item` stored, and opens its Item screen. */
+export async function openItem(
+  services: AppServices,
+  item: PricedItem,
+  actions: UnknownAction[] = [],
+) {
+  await renderApp(services, [itemAdded(item), ...actions]);
+  await pressControl(getItemName(item.valuation, 'en'));
 }
 
 /** Returns the state that the next launch would load. */
@@ -29,5 +41,6 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 
 export async function enterText(label: string | RegExp, text: string) {
   const field = await screen.findByLabelText(label);
+  fireEvent(field, 'focus');
   await act(async () => fireEvent.changeText(field, text));
 }

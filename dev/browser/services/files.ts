@@ -3,8 +3,17 @@ import { fetchBlob } from './blobs';
 
 const CAPTURE_SCALE = 3;
 
+const downloadedUris: string[] = [];
+
 export const fileCache: FileCache = {
-  downloadFile: async url => URL.createObjectURL(await fetchBlob(url)),
+  async downloadFile(url) {
+    const uri = URL.createObjectURL(await fetchBlob(url));
+    downloadedUris.push(uri);
+    return uri;
+  },
+  async deleteAllFiles() {
+    downloadedUris.splice(0).forEach(uri => URL.revokeObjectURL(uri));
+  },
   async captureView(view) {
     const { default: html2canvas } = await import('html2canvas-pro');
     // In react-native-web, a View's ref is its DOM element.
