@@ -73,7 +73,7 @@ export const MARKET_FILE_LAYOUTS: FileLayout[] = [
     constants: createExportConstants('ebay'),
     headers: {
       orderId: 'Sales Record Number',
-      saleId: 'Item Number',
+      saleId: 'Transaction ID',
       title: 'Item Title',
       price: 'Sold For',
       date: 'Sale Date',

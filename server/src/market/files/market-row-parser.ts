@@ -113,9 +113,9 @@ function createDeduplicationKey(
 ): string {
   const { source, marketplace, kind, observedOn, title, brand, model, condition, price, currency } =
     record;
-  // Spreadsheets drop leading zeros from IDs.
-  const ids = [orderId, saleId].map(id => id?.replace(/^0+/, ''));
-  const item = [title, brand, model, size, condition];
+  // Saving an export from a spreadsheet can rewrite "007" as "7.0", and alter a title's quotes.
+  const ids = [orderId, saleId].map(id => id?.replace(/^0+|[.,]0+$/g, ''));
+  const item = saleId ? [] : [title, brand, model, size, condition];
   return hash(
     'md5',
     JSON.stringify([source, marketplace, kind, observedOn, ids, item, price, currency]),

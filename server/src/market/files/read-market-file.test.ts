@@ -182,6 +182,15 @@ describe('Mercari export', () => {
     ).toMatchObject([{ title: 'Pans 8" and 10"', price: 40 }]);
   });
 
+  it('keys a sale by its ID, however its title is punctuated', async () => {
+    const [first, second] = await readLines(
+      header,
+      '"m3","2024-05-01","Pan - 8 in","Completed","9"',
+      'm3,2024-05-01,Pan – 8 in,Completed,9',
+    );
+    expect(first.deduplicationKey).toBe(second.deduplicationKey);
+  });
+
   it('skips a canceled order', async () => {
     expect(await readLines(header, '"m2","2024-05-01","Pan","Cancelled","40.00"')).toEqual([
       'canceled',
