@@ -107,7 +107,7 @@ header span,
 }
 
 .range-value {
-  font-size: clamp(1.5rem, 8vw, 2rem);
+  font-size: clamp(1.25rem, 6.5vw, 2rem);
   font-weight: 700;
   line-height: 1.25;
   color: var(--accent);
@@ -126,8 +126,9 @@ dl {
 
 dl div {
   display: flex;
+  flex-wrap: wrap;
   justify-content: space-between;
-  gap: 16px;
+  column-gap: 16px;
   padding: 8px 0;
 }
 
@@ -136,15 +137,12 @@ dl div + div {
 }
 
 dt {
-  flex-shrink: 0;
-  max-width: 55%;
   color: var(--inkMuted);
 }
 
 dd {
   overflow: hidden;
   font-weight: 600;
-  text-align: end;
 }
 
 .badge {

@@ -28,7 +28,7 @@ export interface ReportContent {
   itemName: string;
   editNotice: Section | null;
   details: LabeledValue[];
-  resaleRange: LabeledValue & { qualifiers: string; explanation: string };
+  resaleRange: LabeledValue & { explanation: string };
   otherPrices: LabeledValue[];
   confidence: Section & { score: string; level: Level };
   /** The basis of the price, then its cautions. */
@@ -121,14 +121,14 @@ function describeResaleRange(
 ): ReportContent['resaleRange'] {
   const bounds = [prices.resaleLow, prices.resaleHigh];
   const formatOptions = { omitZeroFraction: bounds.every(Number.isInteger) };
-  const qualifiers = [
+  const labelParts = [
+    text.prices.resaleRange,
     quantity > 1 && text.prices.forAll.replace('{quantity}', String(quantity)),
     cautions.includes('often_faked') && text.prices.ifGenuine,
   ];
   return {
-    label: text.prices.resaleRange,
+    label: labelParts.filter(Boolean).join(' · '),
     value: bounds.map(bound => formatMoney(bound, currency, language, formatOptions)).join(' – '),
-    qualifiers: qualifiers.filter(Boolean).join(text.listSeparator),
     explanation: text.prices.rangeExplanation,
   };
 }

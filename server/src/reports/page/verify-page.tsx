@@ -78,7 +78,6 @@ function ValidReport({ content, photoUrl, pdfUrl }: ValidReportProps) {
       <section className="range">
         <h3>{resaleRange.label}</h3>
         <p className="range-value">{resaleRange.value}</p>
-        {resaleRange.qualifiers && <strong>{resaleRange.qualifiers}</strong>}
         <p className="range-explanation">{resaleRange.explanation}</p>
       </section>
       <DescriptionList rows={content.otherPrices} />

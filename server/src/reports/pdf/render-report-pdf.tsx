@@ -4,8 +4,8 @@ import type { ReportContent } from '../report-content';
 import { registerFonts, selectFonts } from './pdf-fonts';
 import { ReportDocument } from './report-document';
 
-// Fonts are chosen per code point, so emoji joiners and skin tones would print on their own.
-const ZERO_WIDTH_MODIFIERS = /[\p{Default_Ignorable_Code_Point}\p{Emoji_Modifier}]/gu;
+const EMOJI_MODIFIERS = /[\p{Default_Ignorable_Code_Point}\p{Emoji_Modifier}\p{Enclosing_Mark}]/gu;
+const EMOJI_BEFORE_TEXT = /(\p{Regional_Indicator}{2}|(?![©®™])\p{Extended_Pictographic})(?=\S)/gu;
 
 export interface PdfInput {
   content: ReportContent;
@@ -17,12 +17,12 @@ export interface PdfInput {
 registerFonts();
 
 export async function renderReportPdf({ content, photo, verifyUrl }: PdfInput): Promise<Buffer> {
-  const visibleContent = mapUserText(content, text => text.replace(ZERO_WIDTH_MODIFIERS, ''));
+  const simplifiedContent = mapUserText(content, simplifyEmoji);
   const { families, missingCharacters } = await selectFonts(
-    JSON.stringify([visibleContent, verifyUrl]),
+    JSON.stringify([simplifiedContent, verifyUrl]),
     content.language,
   );
-  const printableContent = mapUserText(visibleContent, text =>
+  const printableContent = mapUserText(simplifiedContent, text =>
     Array.from(text, character =>
       missingCharacters.includes(character) ? getAsciiSubstitute(character) : character,
     ).join(''),
@@ -48,6 +48,14 @@ function mapUserText(content: ReportContent, transform: (text: string) => string
     details: details.map(detail => ({ ...detail, value: transform(detail.value) })),
     explanations: explanations.map(section => ({ ...section, body: transform(section.body) })),
   };
+}
+
+/**
+ * react-pdf picks a font per code point, so joiners, skin tones and keycaps would print on their
+ * own. It also skips font fallback for the text right after an emoji, unless a space intervenes.
+ */
+function simplifyEmoji(text: string): string {
+  return text.replace(EMOJI_MODIFIERS, '').replace(EMOJI_BEFORE_TEXT, '$1 ');
 }
 
 /** Returns the plain form of a styled letter such as "𝐍", and a question mark otherwise. */

@@ -1,7 +1,10 @@
 import { Document, Image, Link, Page, Text, View } from '@react-pdf/renderer';
-import type { LabeledValue, ReportContent } from '../report-content';
+import type { ReportContent } from '../report-content';
 import { MARK_SVG, PRODUCT_NAME } from '../report-theme';
-import { levelStyles, styles } from './report-styles';
+import { compactStyles, levelStyles, styles } from './report-styles';
+
+const MAX_REGULAR_NAME_LENGTH = 45;
+const MAX_REGULAR_RANGE_LENGTH = 28;
 
 interface ContentProps {
   content: ReportContent;
@@ -12,9 +15,12 @@ interface VerificationProps extends ContentProps {
   verifyUrl: string;
 }
 
-interface ReportDocumentProps extends VerificationProps {
-  fontFamilies: string[];
+interface ItemSummaryProps extends ContentProps {
   photo: Buffer;
+}
+
+interface ReportDocumentProps extends ItemSummaryProps, VerificationProps {
+  fontFamilies: string[];
 }
 
 export function ReportDocument(props: ReportDocumentProps) {
@@ -41,18 +47,7 @@ export function ReportDocument(props: ReportDocumentProps) {
           </View>
         )}
 
-        <View style={styles.columns}>
-          <View style={styles.photoFrame}>
-            <Image src={photo} cache={false} style={styles.photo} />
-          </View>
-          <View style={styles.column}>
-            <Text style={styles.itemName}>{content.itemName}</Text>
-            {content.details.map(detail => (
-              <DetailRow key={detail.label} {...detail} />
-            ))}
-          </View>
-        </View>
-
+        <ItemSummary content={content} photo={photo} />
         <Prices content={content} />
         <Explanations content={content} />
         <Verification content={content} qrCode={qrCode} verifyUrl={verifyUrl} />
@@ -66,16 +61,28 @@ export function ReportDocument(props: ReportDocumentProps) {
   );
 }
 
-function DetailRow({ label, value }: LabeledValue) {
+function ItemSummary({ content: { itemName, details }, photo }: ItemSummaryProps) {
+  const sizeStyles = itemName.length > MAX_REGULAR_NAME_LENGTH ? compactStyles : styles;
   return (
-    <View style={styles.detailRow}>
-      <Text style={styles.rowLabel}>{label}</Text>
-      <Text style={styles.column}>{value}</Text>
+    <View style={styles.columns}>
+      <View style={sizeStyles.photoFrame}>
+        <Image src={photo} cache={false} style={styles.photo} />
+      </View>
+      <View style={styles.column}>
+        <Text style={sizeStyles.itemName}>{itemName}</Text>
+        {details.map(({ label, value }) => (
+          <View key={label} style={sizeStyles.detailRow}>
+            <Text style={styles.rowLabel}>{label}</Text>
+            <Text style={styles.column}>{value}</Text>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
 
 function Prices({ content: { resaleRange, otherPrices } }: ContentProps) {
+  const sizeStyles = resaleRange.value.length > MAX_REGULAR_RANGE_LENGTH ? compactStyles : styles;
   return (
     <View>
       <View style={styles.range}>
@@ -83,10 +90,7 @@ function Prices({ content: { resaleRange, otherPrices } }: ContentProps) {
           <Text style={styles.strong}>{resaleRange.label}</Text>
           <Text style={styles.rangeExplanation}>{resaleRange.explanation}</Text>
         </View>
-        <Text style={styles.rangeValue}>{resaleRange.value}</Text>
-        {resaleRange.qualifiers !== '' && (
-          <Text style={styles.strong}>{resaleRange.qualifiers}</Text>
-        )}
+        <Text style={sizeStyles.rangeValue}>{resaleRange.value}</Text>
       </View>
       <View style={styles.otherPrices}>
         {otherPrices.map(({ label, value }) => (

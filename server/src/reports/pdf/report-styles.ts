@@ -118,3 +118,11 @@ export const styles = StyleSheet.create({
   code: { fontWeight: 700, letterSpacing: 0.5 },
   footer: createTextStyle(8.5),
 });
+
+/** Replacements that keep long names and amounts within A4. */
+export const compactStyles = StyleSheet.create({
+  photoFrame: { ...styles.photoFrame, width: 130 },
+  itemName: { ...styles.itemName, ...createTextStyle(13, 1.3) },
+  detailRow: { ...styles.detailRow, ...createTextStyle(8.5), paddingTop: 2, paddingBottom: 1 },
+  rangeValue: { ...styles.rangeValue, ...createTextStyle(18) },
+});
