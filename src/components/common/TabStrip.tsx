@@ -1,11 +1,11 @@
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { CONTROL_HEIGHT, SPACING } from '../../config';
 import { createThemedStyles } from '../../hooks';
 import { AppText } from './AppText';
 import type { SelectProps } from './selectProps';
 import { Touchable } from './Touchable';
 
-/** Underlined tabs. The strip scrolls when its labels exceed the available width. */
+/** Underlined tabs. They wrap onto a second row when their labels exceed the available width. */
 export const TabStrip = <Value extends string>({
   options,
   value,
@@ -14,13 +14,7 @@ export const TabStrip = <Value extends string>({
   const styles = useStyles();
 
   return (
-    <ScrollView
-      role="tablist"
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
+    <View role="tablist" style={styles.strip}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -37,19 +31,20 @@ export const TabStrip = <Value extends string>({
           </Touchable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 };
 
 const useStyles = createThemedStyles(colors => ({
-  strip: { flexGrow: 0, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  content: { flexGrow: 1 },
+  strip: { flexDirection: 'row', flexWrap: 'wrap' },
   tab: {
     minHeight: CONTROL_HEIGHT,
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
   },
-  selected: { paddingTop: 2, borderBottomWidth: 2, borderBottomColor: colors.brand },
+  selected: { paddingTop: 1, borderBottomWidth: 2, borderBottomColor: colors.brand },
 }));

@@ -31,8 +31,10 @@ export const Suggestions = ({ form, field, onSelect }: SuggestionsProps) => {
     name: ['typeName', 'itemType', 'brand', 'model'],
   });
   const text = { itemType: typeName, brand, model }[field].trim();
+  // The guess would match only itself; an empty query lists the usual brands or models instead.
+  const isUneditedGuess = field !== 'itemType' && text === form.formState.defaultValues?.[field];
   const matches = useCatalogSuggestions({
-    q: text,
+    q: isUneditedGuess ? '' : text,
     language,
     itemType: itemType || undefined,
     brand: (field === 'model' && brand.trim()) || undefined,

@@ -1,40 +1,33 @@
-import { type RefObject, useRef, useState } from 'react';
+import { type PropsWithChildren, type RefObject, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { TabStrip } from '../../components/common';
 import { SPACING } from '../../config';
-import type { PricedItem } from '../../domain';
-import { ListingsTab } from '../listing/ListingsTab';
-import { ReportTab } from '../report/ReportTab';
-import { ShareTab } from '../share/ShareTab';
-import { WhereToSellTab } from '../whereToSell/WhereToSellTab';
 
-const TAB_NAMES = ['listings', 'whereToSell', 'report', 'share'] as const;
-type TabName = (typeof TAB_NAMES)[number];
-
-const TAB_COMPONENTS = {
-  listings: ListingsTab,
-  whereToSell: WhereToSellTab,
-  report: ReportTab,
-  share: ShareTab,
-};
+const TAB_NAMES = ['details', 'listings', 'whereToSell', 'report', 'share'] as const;
+export type ItemTabName = (typeof TAB_NAMES)[number];
 
 interface ItemTabsProps {
-  item: PricedItem;
+  activeTab: ItemTabName;
+  onChange(tab: ItemTabName): void;
   /** The scroll view that this component is a direct child of. */
   scrollRef: RefObject<ScrollView | null>;
 }
 
-export const ItemTabs = ({ item, scrollRef }: ItemTabsProps) => {
+/** Selecting a tab scrolls the strip to the top. `children` are the active tab's content. */
+export const ItemTabs = ({
+  activeTab,
+  onChange,
+  scrollRef,
+  children,
+}: PropsWithChildren<ItemTabsProps>) => {
   const { t } = useTranslation('item');
   const isMotionReduced = useReducedMotion();
-  const [activeTab, setActiveTab] = useState<TabName>('listings');
   const offsetRef = useRef(0);
-  const TabComponent = TAB_COMPONENTS[activeTab];
 
-  const selectTab = (tab: TabName) => {
-    setActiveTab(tab);
+  const selectTab = (tab: ItemTabName) => {
+    onChange(tab);
     // Deferred by a frame, so that the scroll range includes the new tab's content.
     requestAnimationFrame(() =>
       scrollRef.current?.scrollTo({ y: offsetRef.current, animated: !isMotionReduced }),
@@ -48,17 +41,20 @@ export const ItemTabs = ({ item, scrollRef }: ItemTabsProps) => {
       }}
       style={styles.container}
     >
-      <TabStrip
-        options={TAB_NAMES.map(value => ({ value, label: t(`tabs.${value}`) }))}
-        value={activeTab}
-        onChange={selectTab}
-      />
-      <TabComponent item={item} />
+      <View style={styles.strip}>
+        <TabStrip
+          options={TAB_NAMES.map(value => ({ value, label: t(`tabs.${value}`) }))}
+          value={activeTab}
+          onChange={selectTab}
+        />
+      </View>
+      {children}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   // The minimum height keeps the page from jumping while a tab is loading.
-  container: { minHeight: 380, gap: SPACING.md },
+  container: { minHeight: 480, gap: SPACING.md },
+  strip: { marginHorizontal: -SPACING.md },
 });

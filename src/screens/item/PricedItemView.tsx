@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ScanLineIcon from 'lucide-react-native/icons/scan-line';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { ButtonRow, Screen } from '../../components/common';
 import { ConfidenceGauge, LostValuationNotice, PriceSummary } from '../../components/valuation';
+import { SPACING } from '../../config';
 import type { PricedItem } from '../../domain';
 import {
   type ItemChanges,
@@ -16,12 +17,16 @@ import {
 } from '../../hooks';
 import { getApiErrorCode } from '../../services';
 import { selectIsOnline, useAppSelector } from '../../store';
+import { ListingsTab } from '../listing/ListingsTab';
+import { ReportTab } from '../report/ReportTab';
+import { ShareTab } from '../share/ShareTab';
+import { WhereToSellTab } from '../whereToSell/WhereToSellTab';
 import { IdentitySection } from './IdentitySection';
 import { ItemActions } from './ItemActions';
 import { ItemHeader } from './ItemHeader';
 import { ItemHeroPhoto } from './ItemHeroPhoto';
 import { ItemNotices } from './ItemNotices';
-import { ItemTabs } from './ItemTabs';
+import { type ItemTabName, ItemTabs } from './ItemTabs';
 import { PriceBasisSection } from './PriceBasisSection';
 import { PriceQuestionsSection } from './PriceQuestionsSection';
 
@@ -34,6 +39,7 @@ export const PricedItemView = ({ item }: { item: PricedItem }) => {
   const getErrorMessage = useErrorMessage();
   const isOnline = useAppSelector(selectIsOnline);
   const scrollRef = useRef<ScrollView>(null);
+  const [activeTab, setActiveTab] = useState<ItemTabName>('details');
   const { mutate, error, isPending } = useReprice(item.id);
   const { valuation } = item;
   const canReprice = isOnline && !isPending;
@@ -54,6 +60,11 @@ export const PricedItemView = ({ item }: { item: PricedItem }) => {
     startScan();
   };
 
+  const writeListing = () => {
+    setActiveTab('listings');
+    navigation.navigate('Listing', { itemId: item.id });
+  };
+
   const footer = (
     <>
       {getApiErrorCode(error) === 'not_found' && <LostValuationNotice itemId={item.id} />}
@@ -62,7 +73,7 @@ export const PricedItemView = ({ item }: { item: PricedItem }) => {
           { label: t('scanNext'), icon: ScanLineIcon, variant: 'secondary', onPress: scanNextItem },
           {
             label: t('writeListing'),
-            onPress: () => navigation.navigate('Listing', { itemId: item.id }),
+            onPress: writeListing,
           },
         ]}
       />
@@ -85,17 +96,27 @@ export const PricedItemView = ({ item }: { item: PricedItem }) => {
         </View>
         <ItemNotices item={item} />
       </View>
-      <IdentitySection item={item} canReprice={canReprice} onReprice={repriceItem} />
-      <PriceQuestionsSection item={item} canReprice={canReprice} onReprice={repriceItem} />
-      <PriceBasisSection valuation={valuation} />
-      <ItemActions item={item} />
-      <ItemTabs item={item} scrollRef={scrollRef} />
+      <ItemTabs activeTab={activeTab} onChange={setActiveTab} scrollRef={scrollRef}>
+        {activeTab === 'details' && (
+          <View style={styles.details}>
+            <IdentitySection item={item} canReprice={canReprice} onReprice={repriceItem} />
+            <PriceQuestionsSection item={item} canReprice={canReprice} onReprice={repriceItem} />
+            <ItemActions item={item} />
+            <PriceBasisSection valuation={valuation} />
+          </View>
+        )}
+        {activeTab === 'listings' && <ListingsTab item={item} />}
+        {activeTab === 'whereToSell' && <WhereToSellTab item={item} />}
+        {activeTab === 'report' && <ReportTab item={item} />}
+        {activeTab === 'share' && <ShareTab item={item} />}
+      </ItemTabs>
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 8 },
+  content: { gap: SPACING.xs, paddingTop: SPACING.xs },
+  details: { gap: SPACING.lg },
   summary: { gap: 12 },
   pending: { opacity: 0.6 },
 });
