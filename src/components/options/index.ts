@@ -1,0 +1,3 @@
+export * from './OptionCard';
+export * from './OptionGrid';
+export * from './toggleValue';

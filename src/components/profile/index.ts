@@ -1,0 +1,4 @@
+export * from './CurrencyPicker';
+export * from './GoalFields';
+export * from './LanguagePicker';
+export * from './useGoalForm';

@@ -1,0 +1,27 @@
+import { FREE_SCANS_PER_MONTH } from '@tagworth/contract';
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/common';
+import { formatDate } from '../../domain';
+import { useLocale } from '../../hooks';
+import { selectQuota, selectScansLeft, useAppSelector } from '../../store';
+import { getQuotaResetTime } from './getQuotaResetTime';
+
+export const QuotaNotice = () => {
+  const { t } = useTranslation(['paywall', 'home']);
+  const locale = useLocale();
+  const scansLeft = useAppSelector(selectScansLeft);
+  const resetTime = getQuotaResetTime(useAppSelector(selectQuota), new Date());
+
+  return (
+    <Notice
+      tone="neutral"
+      icon={CalendarIcon}
+      title={scansLeft > 0 ? t('home:quota.scansLeft', { count: scansLeft }) : t('quota.usedUp')}
+      message={t('quota.reset', {
+        count: FREE_SCANS_PER_MONTH,
+        date: formatDate(resetTime, locale),
+      })}
+    />
+  );
+};
