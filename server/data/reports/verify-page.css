@@ -107,7 +107,7 @@ header span,
 }
 
 .range-value {
-  font-size: clamp(1.25rem, 6.5vw, 2rem);
+  font-size: clamp(1.25rem, 7vw, 2rem);
   font-weight: 700;
   line-height: 1.25;
   color: var(--accent);

@@ -18,7 +18,7 @@ import { createReportContent } from './report-content';
 import { createReportSnapshot } from './report-snapshot';
 import { ReportEntity } from './report.entity';
 
-/** Prints at 300 dpi in the PDF, and fills the width of a phone. */
+/** In pixels: prints at 200 dpi or more in the PDF, and fills the width of a phone. */
 const REPORT_PHOTO_LONG_EDGE = 900;
 
 @Injectable()

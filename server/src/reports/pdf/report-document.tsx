@@ -3,7 +3,7 @@ import type { ReportContent } from '../report-content';
 import { MARK_SVG, PRODUCT_NAME } from '../report-theme';
 import { compactStyles, levelStyles, styles } from './report-styles';
 
-const MAX_REGULAR_NAME_LENGTH = 45;
+const MAX_REGULAR_NAME_LENGTH = 52;
 const MAX_REGULAR_RANGE_LENGTH = 28;
 
 interface ContentProps {
@@ -52,7 +52,7 @@ export function ReportDocument(props: ReportDocumentProps) {
         <Explanations content={content} />
         <Verification content={content} qrCode={qrCode} verifyUrl={verifyUrl} />
 
-        <View style={styles.footer}>
+        <View style={styles.footnote}>
           <Text style={styles.strong}>{content.disclaimer}</Text>
           <Text style={styles.muted}>{content.validity.body}</Text>
         </View>
@@ -61,7 +61,7 @@ export function ReportDocument(props: ReportDocumentProps) {
   );
 }
 
-function ItemSummary({ content: { itemName, details }, photo }: ItemSummaryProps) {
+function ItemSummary({ content: { itemName, details, confidence }, photo }: ItemSummaryProps) {
   const sizeStyles = itemName.length > MAX_REGULAR_NAME_LENGTH ? compactStyles : styles;
   return (
     <View style={styles.columns}>
@@ -76,6 +76,11 @@ function ItemSummary({ content: { itemName, details }, photo }: ItemSummaryProps
             <Text style={styles.column}>{value}</Text>
           </View>
         ))}
+        <View style={sizeStyles.detailRow}>
+          <Text style={styles.rowLabel}>{confidence.title}</Text>
+          <Text style={[styles.badge, levelStyles[confidence.level]]}>{confidence.score}</Text>
+        </View>
+        <Text style={[styles.footnote, styles.muted]}>{confidence.body}</Text>
       </View>
     </View>
   );
@@ -104,19 +109,12 @@ function Prices({ content: { resaleRange, otherPrices } }: ContentProps) {
   );
 }
 
-function Explanations({ content: { confidence, explanations } }: ContentProps) {
+function Explanations({ content }: ContentProps) {
   return (
     <View style={styles.explanations}>
-      <View style={styles.explanation}>
-        <View style={styles.confidenceHeading}>
-          <Text style={styles.explanationTitle}>{confidence.title}</Text>
-          <Text style={[styles.badge, levelStyles[confidence.level]]}>{confidence.score}</Text>
-        </View>
-        <Text style={styles.muted}>{confidence.body}</Text>
-      </View>
-      {explanations.map(({ title, body }) => (
-        <View key={title} style={styles.explanation}>
-          <Text style={styles.explanationTitle}>{title}</Text>
+      {content.explanations.map(({ title, body }) => (
+        <View key={title} style={styles.column}>
+          <Text style={styles.strong}>{title}</Text>
           <Text style={styles.muted}>{body}</Text>
         </View>
       ))}
@@ -129,7 +127,7 @@ function Verification({ content, qrCode, verifyUrl }: VerificationProps) {
     <View style={styles.verification}>
       <Image src={qrCode} cache={false} style={styles.qrCode} />
       <View style={styles.column}>
-        <Text style={styles.explanationTitle}>{content.scanPrompt.title}</Text>
+        <Text style={styles.scanTitle}>{content.scanPrompt.title}</Text>
         <Text style={styles.muted}>{content.scanPrompt.body}</Text>
         <Link href={verifyUrl} style={styles.link}>
           {verifyUrl}

@@ -45,7 +45,7 @@ export const styles = StyleSheet.create({
 
   // The photo takes whatever height the rest of the page leaves.
   photoFrame: {
-    width: 200,
+    width: 236,
     minHeight: 140,
     borderRadius: RADIUS,
     overflow: 'hidden',
@@ -62,8 +62,8 @@ export const styles = StyleSheet.create({
   },
   detailRow: {
     flexDirection: 'row',
-    paddingTop: 4,
-    paddingBottom: 3,
+    paddingTop: 5,
+    paddingBottom: 4,
     borderTopWidth: 0.75,
     borderTopColor: COLORS.divider.light,
   },
@@ -91,15 +91,7 @@ export const styles = StyleSheet.create({
   },
   otherPriceValue: { ...createTextStyle(14), fontWeight: 700, color: COLORS.brand.light },
 
-  explanations: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: 10,
-  },
-  explanation: { width: '48%', gap: 2 },
-  explanationTitle: { ...createTextStyle(11), fontWeight: 700 },
-  confidenceHeading: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  explanations: { flexDirection: 'row', gap: 16 },
   badge: { paddingHorizontal: 8, paddingTop: 1, borderRadius: RADIUS, fontWeight: 700 },
 
   // The padding and gap are also the QR code's quiet zone.
@@ -112,11 +104,12 @@ export const styles = StyleSheet.create({
     borderColor: COLORS.divider.light,
     borderRadius: RADIUS,
   },
+  scanTitle: { ...createTextStyle(11), fontWeight: 700 },
   qrCode: { width: 100, height: 100 },
   link: { marginBottom: 6, color: COLORS.brand.light, textDecoration: 'none' },
   metadataRow: { flexDirection: 'row' },
   code: { fontWeight: 700, letterSpacing: 0.5 },
-  footer: createTextStyle(8.5),
+  footnote: createTextStyle(8.5),
 });
 
 /** Replacements that keep long names and amounts within A4. */
