@@ -1,3 +1,6 @@
+// West of UTC, a calendar date that is parsed as UTC shows as the previous day.
+process.env.TZ = 'Pacific/Honolulu';
+
 // These packages publish ES modules or untranspiled source.
 const TRANSFORMED_PACKAGES = [
   '@?react-native',

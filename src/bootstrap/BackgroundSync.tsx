@@ -14,6 +14,7 @@ import {
   selectPendingDeletions,
   useAppDispatch,
   useAppSelector,
+  useAppStore,
 } from '../store';
 
 const HEALTH_POLL_INTERVAL_MS = 5_000;
@@ -37,6 +38,8 @@ function useConnectivitySync(): void {
     queryFn: () => api.checkHealth().then(() => null),
     enabled: connectivity === 'unreachable',
     refetchInterval: HEALTH_POLL_INTERVAL_MS,
+    // Prevents a request loop when the health check succeeds while other calls keep failing.
+    staleTime: HEALTH_POLL_INTERVAL_MS,
   });
 }
 
@@ -67,12 +70,20 @@ function useServerSync(): void {
 
 function useEntitlementSync(): void {
   const { billing } = useServices();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const expiresAt = useAppSelector(selectEntitlement)?.expiresAt;
 
   const { refetch } = useQuery({
     queryKey: ['entitlement'],
-    queryFn: async () => dispatch(entitlementChanged((await billing?.getEntitlement()) ?? null)),
+    async queryFn() {
+      const previousEntitlement = selectEntitlement(store.getState());
+      const entitlement = (await billing?.getEntitlement()) ?? null;
+      // Closing the store's payment sheet triggers this query; a purchase that completed meanwhile is newer.
+      if (selectEntitlement(store.getState()) === previousEntitlement) {
+        store.dispatch(entitlementChanged(entitlement));
+      }
+      return entitlement;
+    },
   });
 
   // At expiry the subscription has either renewed or ended.

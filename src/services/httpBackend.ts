@@ -10,6 +10,7 @@ import {
 } from '@tagworth/contract';
 import type { AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
+import { getServerPath } from '../domain/serverPath';
 import type { ApiClient, Backend, Caller, UploadOptions } from '../types/api';
 import type { PhotoUpload } from '../types/device';
 import { createHttpTransport } from './httpTransport';
@@ -37,6 +38,12 @@ function createUploadConfig(
   };
 }
 
+/** When the server is mounted under a base path, the paths that it returned already include it. */
+function resolveUrl(baseUrl: string, path: string): string {
+  const basePath = getServerPath(baseUrl);
+  return baseUrl + (path.startsWith(`${basePath}/`) ? path.slice(basePath.length) : path);
+}
+
 function createHttpClient(baseUrl: string, getCaller: () => Caller): ApiClient {
   const send = createHttpTransport(baseUrl, getCaller);
   return {
@@ -60,7 +67,7 @@ function createHttpClient(baseUrl: string, getCaller: () => Caller): ApiClient {
     getRates: () => send({ url: '/rates' }, rateTableSchema),
     searchCatalog: params => send({ url: '/catalog', params }, catalogSuggestionsSchema),
     checkHealth: () => send({ url: '/health', timeout: HEALTH_TIMEOUT_MS }, ignoredBodySchema),
-    resolveUrl: path => `${baseUrl}${path}`,
+    resolveUrl: path => resolveUrl(baseUrl, path),
   };
 }
 

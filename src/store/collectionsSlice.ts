@@ -2,11 +2,9 @@ import { createEntityAdapter, createSlice, type PayloadAction } from '@reduxjs/t
 import { v7 as createSortableUuid } from 'uuid';
 import type { Collection } from '../domain';
 import { allDataDeleted, recordsLoaded } from './actions';
+import { compareNewestFirst } from './compareNewestFirst';
 
-/** Newest first: collection IDs sort by creation time. */
-const adapter = createEntityAdapter<Collection>({
-  sortComparer: (first, second) => (first.id < second.id ? 1 : -1),
-});
+const adapter = createEntityAdapter<Collection>({ sortComparer: compareNewestFirst });
 
 export const collectionsSlice = createSlice({
   name: 'collections',

@@ -3,11 +3,9 @@ import { createEntityAdapter, createSlice, type PayloadAction } from '@reduxjs/t
 import { createSavedValuation, mergeDetectedFacts, type Sale, type SavedItem } from '../domain';
 import { allDataDeleted, itemDeleted, itemValued, recordsLoaded } from './actions';
 import { collectionDeleted } from './collectionsSlice';
+import { compareNewestFirst } from './compareNewestFirst';
 
-/** Newest first: item IDs sort by creation time. */
-const adapter = createEntityAdapter<SavedItem>({
-  sortComparer: (first, second) => (first.id < second.id ? 1 : -1),
-});
+const adapter = createEntityAdapter<SavedItem>({ sortComparer: compareNewestFirst });
 
 const initialState = adapter.getInitialState();
 

@@ -14,7 +14,8 @@ export async function renderApp(services: AppServices, actions: UnknownAction[] 
   await store.dispatch(saveChanges());
 
   render(<App services={services} />);
-  await screen.findAllByRole('heading');
+  // Start-up and the first sync are promise chains, which settle before the next macrotask.
+  await act(() => new Promise(resolve => setTimeout(resolve)));
 }
 
 /** Launches the app with `item` stored, and opens its Item screen. */

@@ -28,7 +28,7 @@ export const ItemGridCard = ({ item }: { item: SavedItem }) => {
         <AppText variant="label" numberOfLines={2}>
           {getName(item)}
         </AppText>
-        <ItemPriceText item={item} />
+        <ItemPriceText item={item} variant="label" />
       </View>
     </Card>
   );

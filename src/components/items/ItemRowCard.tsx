@@ -30,7 +30,7 @@ export const ItemRowCard = memo(({ item, caption }: ItemRowCardProps) => {
         <AppText variant="bodyStrong" numberOfLines={2}>
           {getName(item)}
         </AppText>
-        <ItemPriceText item={item} />
+        <ItemPriceText item={item} variant="bodyStrong" />
         <View style={styles.status}>
           <ItemStatusBadge item={item} />
           {!!caption && (

@@ -17,7 +17,6 @@ export const DraftView = ({ draft }: { draft: SavedItem }) => {
   // The quota is not checked here: if the server has already valued this draft, a retry is free.
   const priceButton = (
     <Button
-      variant="accent"
       icon={ScanLineIcon}
       label={t('draft.price')}
       isDisabled={!isOnline}
@@ -27,7 +26,7 @@ export const DraftView = ({ draft }: { draft: SavedItem }) => {
 
   return (
     <Screen header={<ItemHeader item={draft} />} footer={priceButton}>
-      <ItemHeroPhoto item={draft} aspectRatio={1.1} />
+      <ItemHeroPhoto item={draft} aspectRatio={4 / 3} />
       <Section title={t('common:item.notPriced')} description={t('draft.explanation', { date })} />
     </Screen>
   );

@@ -30,8 +30,11 @@ export const IdentitySection = (props: RepriceProps) => {
   const { id: itemId, valuation } = item;
   const isConfirmed = isIdentityConfirmed(valuation);
 
-  // A name with a model omits the type, which may be all that distinguishes the alternative.
   const getAlternativeLabel = (alternative: Identity) => {
+    if (alternative.brand === valuation.brand && alternative.model === valuation.model) {
+      return alternative.typeNames[language];
+    }
+    // A name with a model omits the type.
     const name = getItemName(alternative, language);
     const needsType = alternative.model && alternative.itemType !== valuation.itemType;
     return needsType ? `${name} · ${alternative.typeNames[language]}` : name;

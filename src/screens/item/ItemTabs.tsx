@@ -1,9 +1,12 @@
 import { type PropsWithChildren, type RefObject, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { TabStrip } from '../../components/common';
 import { SPACING } from '../../config';
+
+/** Includes the screen's bottom padding. */
+const HEADER_AND_FOOTER_HEIGHT = 176;
 
 const TAB_NAMES = ['details', 'listings', 'whereToSell', 'report', 'share'] as const;
 export type ItemTabName = (typeof TAB_NAMES)[number];
@@ -24,6 +27,8 @@ export const ItemTabs = ({
 }: PropsWithChildren<ItemTabsProps>) => {
   const { t } = useTranslation('item');
   const isMotionReduced = useReducedMotion();
+  // Filling the viewport lets the strip reach the top while a tab is short or still loading.
+  const minHeight = useWindowDimensions().height - HEADER_AND_FOOTER_HEIGHT;
   const offsetRef = useRef(0);
 
   const selectTab = (tab: ItemTabName) => {
@@ -39,7 +44,7 @@ export const ItemTabs = ({
       onLayout={event => {
         offsetRef.current = event.nativeEvent.layout.y;
       }}
-      style={styles.container}
+      style={[styles.container, { minHeight }]}
     >
       <View style={styles.strip}>
         <TabStrip
@@ -54,7 +59,6 @@ export const ItemTabs = ({
 };
 
 const styles = StyleSheet.create({
-  // The minimum height keeps the page from jumping while a tab is loading.
-  container: { minHeight: 480, gap: SPACING.md },
+  container: { gap: SPACING.md },
   strip: { marginHorizontal: -SPACING.md },
 });

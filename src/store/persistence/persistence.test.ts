@@ -194,6 +194,11 @@ describe('deleteAllData', () => {
     expect(services.device.storedPhotos.size).toBe(0);
   });
 
+  test('clears the file cache', async () => {
+    await (await startStore()).dispatch(deleteAllData());
+    expect(services.device.fileCache.deleteAllFiles).toHaveBeenCalled();
+  });
+
   test('keeps the device ID and the quota', async () => {
     const store = await startStore();
     const { deviceId } = services.getCaller();
