@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import {
   Camera,
   type CameraDevice,
   type CameraPhotoOutput,
+  type CameraRef,
   CommonResolutions,
   getDefaultCameraDevice,
   usePhotoOutput,
@@ -35,6 +36,7 @@ export const CameraView = ({
   onError,
   style,
 }: CameraViewProps) => {
+  const cameraRef = useRef<CameraRef>(null);
   const [device, setDevice] = useState<CameraDevice>();
   const [isRunning, setIsRunning] = useState(false);
   const photoOutput = usePhotoOutput({
@@ -50,6 +52,15 @@ export const CameraView = ({
 
   useImperativeHandle(ref, () => ({ takePhoto: () => takePhoto(photoOutput) }), [photoOutput]);
 
+  // The `torchMode` prop reports a rejection to `onError`, as if the camera had failed. Android
+  // rejects a torch request that a newer one supersedes, or that is pending when the camera stops.
+  const canSetTorch = isActive && isRunning && device?.hasTorch;
+  useEffect(() => {
+    if (canSetTorch) {
+      cameraRef.current?.controller?.setTorchMode(isTorchOn ? 'on' : 'off').catch(() => undefined);
+    }
+  }, [canSetTorch, isTorchOn]);
+
   if (!device) {
     return <View style={style} />;
   }
@@ -59,17 +70,13 @@ export const CameraView = ({
     onReady({ hasTorch: device.hasTorch });
   };
 
-  // Android rejects any torch mode, even `off`, when the camera is stopped or has no torch.
-  const canSetTorch = isActive && isRunning && device.hasTorch;
-  const torchMode = isTorchOn ? 'on' : 'off';
-
   return (
     <Camera
+      ref={cameraRef}
       style={style}
       device={device}
       outputs={[photoOutput]}
       isActive={isActive}
-      torchMode={canSetTorch ? torchMode : undefined}
       // Android's default SurfaceView ignores rounded corners and screen transitions.
       implementationMode="compatible"
       enableNativeTapToFocusGesture
