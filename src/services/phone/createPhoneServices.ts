@@ -3,6 +3,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
 import BlobUtil from 'react-native-blob-util';
 import { launchImageLibrary } from 'react-native-image-picker';
+import { Images } from 'react-native-nitro-image';
 import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
 import type { DeviceServices } from '../../types/device';
@@ -18,13 +19,16 @@ import { getLocale } from './getLocale';
 import { Gradient } from './Gradient';
 import { PdfView } from './PdfView';
 import { permissions } from './permissions';
+import { convertPngToJpeg } from './photoEncoding';
 
 export function createPhoneServices(serverUrl: string): DeviceServices {
   return {
     // Renaming the database would orphan the records of every installed app.
     storage: createBatchedStorage(createAsyncStorage('tagworth')),
     permissions,
-    photoLibrary: createPhotoLibrary(launchImageLibrary),
+    photoLibrary: createPhotoLibrary(launchImageLibrary, pngUri =>
+      convertPngToJpeg(Images, pngUri),
+    ),
     photoStore: createPhotoStore(BlobUtil.fs),
     network: createNetworkMonitor(NetInfo, serverUrl),
     clipboard: { copyText: async text => Clipboard.setString(text) },

@@ -1,8 +1,15 @@
 import { PHOTO_LONG_EDGE } from '@tagworth/contract';
+import { Platform } from 'react-native';
 import { createPhotoLibrary } from './createPhotoLibrary';
 
+const PNG_RESPONSE = { assets: [{ uri: 'file:///tmp/a.png', type: 'image/png' }] };
+
+const convertPngToJpeg = async pngUri => `${pngUri}.jpg`;
+
+afterEach(() => jest.restoreAllMocks());
+
 function pickPhoto(response) {
-  return createPhotoLibrary(async () => response).pickPhoto();
+  return createPhotoLibrary(async () => response, convertPngToJpeg).pickPhoto();
 }
 
 test.each([
@@ -29,9 +36,20 @@ test('rejects a response without an asset', async () => {
 test('limits both dimensions to PHOTO_LONG_EDGE', async () => {
   const launchPicker = jest.fn().mockResolvedValue({ didCancel: true });
 
-  await createPhotoLibrary(launchPicker).pickPhoto();
+  await createPhotoLibrary(launchPicker, convertPngToJpeg).pickPhoto();
 
   expect(launchPicker).toHaveBeenCalledWith(
     expect.objectContaining({ maxWidth: PHOTO_LONG_EDGE, maxHeight: PHOTO_LONG_EDGE }),
   );
+});
+
+test('converts a picked PNG to JPEG', async () => {
+  expect(await pickPhoto(PNG_RESPONSE)).toEqual({ status: 'picked', uri: 'file:///tmp/a.png.jpg' });
+});
+
+test('keeps a picked PNG below Android API level 26', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(25);
+
+  expect(await pickPhoto(PNG_RESPONSE)).toEqual({ status: 'picked', uri: 'file:///tmp/a.png' });
 });

@@ -1,7 +1,7 @@
 import { PHOTO_LONG_EDGE } from '@tagworth/contract';
 import type { ImageLibraryOptions, ImagePickerResponse } from 'react-native-image-picker';
 import type { PhotoLibrary } from '../../types/device';
-import { JPEG_QUALITY } from './photoEncoding';
+import { isPngConversionSupported, JPEG_QUALITY } from './photoEncoding';
 
 const PICKER_OPTIONS: ImageLibraryOptions = {
   mediaType: 'photo',
@@ -13,6 +13,7 @@ const PICKER_OPTIONS: ImageLibraryOptions = {
 
 export function createPhotoLibrary(
   launchPicker: (options: ImageLibraryOptions) => Promise<ImagePickerResponse>,
+  convertPngToJpeg: (pngUri: string) => Promise<string>,
 ): PhotoLibrary {
   return {
     async pickPhoto() {
@@ -24,11 +25,16 @@ export function createPhotoLibrary(
       if (errorCode === 'permission') {
         return { status: 'denied' };
       }
-      const uri = assets?.[0]?.uri;
-      if (!uri) {
+      const asset = assets?.[0];
+      if (!asset?.uri) {
         throw new Error(`Image picker failed: ${errorMessage ?? errorCode ?? 'no asset URI'}`);
       }
-      return { status: 'picked', uri };
+      // The picker resizes a PNG but keeps it lossless, at several times the size of a JPEG.
+      const shouldConvert = asset.type === 'image/png' && isPngConversionSupported();
+      return {
+        status: 'picked',
+        uri: shouldConvert ? await convertPngToJpeg(asset.uri) : asset.uri,
+      };
     },
   };
 }

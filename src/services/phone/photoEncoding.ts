@@ -1,9 +1,14 @@
 import { PHOTO_LONG_EDGE } from '@tagworth/contract';
-import type { Image } from 'react-native-nitro-image';
-import { convertPathToUri } from './files';
+import { Platform } from 'react-native';
+import type { Image, Images } from 'react-native-nitro-image';
+import { convertPathToUri, convertUriToPath } from './files';
 
 /** From 0 to 1. */
 export const JPEG_QUALITY = 0.8;
+
+const WHITE = { r: 1, g: 1, b: 1, a: 1 };
+
+type ImageFactory = Pick<typeof Images, 'loadFromFileAsync' | 'createBlankImageAsync'>;
 
 /** Writes `image` to a temporary JPEG of at most `PHOTO_LONG_EDGE` pixels, and resolves to its URI. */
 export async function saveDownscaledJpeg(image: Image): Promise<string> {
@@ -18,4 +23,27 @@ export async function saveDownscaledJpeg(image: Image): Promise<string> {
   } finally {
     resizedImage.dispose();
   }
+}
+
+/** nitro-image's fill color calls `Color.argb` with floats, which Android added in API level 26. */
+export function isPngConversionSupported(): boolean {
+  return Platform.OS !== 'android' || Platform.Version >= 26;
+}
+
+/** Writes the PNG at `pngUri` to a temporary JPEG, and resolves to its URI. */
+export async function convertPngToJpeg(
+  imageFactory: ImageFactory,
+  pngUri: string,
+): Promise<string> {
+  const image = await imageFactory.loadFromFileAsync(convertUriToPath(pngUri));
+  const { width, height } = image;
+  // Android encodes transparent pixels as black, so `image` is drawn over white. With
+  // `enableAlpha` false, Android would reduce the background to 16-bit color.
+  const enableAlpha = true;
+  const background = await imageFactory.createBlankImageAsync(width, height, enableAlpha, WHITE);
+  const opaqueImage = await background.renderIntoAsync(image, 0, 0, width, height).finally(() => {
+    image.dispose();
+    background.dispose();
+  });
+  return saveDownscaledJpeg(opaqueImage).finally(() => opaqueImage.dispose());
 }
