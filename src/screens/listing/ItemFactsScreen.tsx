@@ -1,3 +1,76 @@
-import { Header, Screen } from '../../components/common';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText, Button, Header, Screen, UnsavedChangesGuard } from '../../components/common';
+import { SPACING } from '../../config';
+import type { PricedItem } from '../../domain';
+import { useReprice, useRepriceSnackbar } from '../../hooks';
+import type { RootScreenProps } from '../../navigation';
+import {
+  itemFactsChanged,
+  selectPricedItemById,
+  useAppDispatch,
+  useAppSelector,
+} from '../../store';
+import { FactField } from './FactField';
+import { havePriceFactsChanged, listFactKeys } from './factFields';
+import { useFactsForm } from './useFactsForm';
+import { ValuationErrorNotice } from './ValuationErrorNotice';
 
-export const ItemFactsScreen = () => <Screen header={<Header title="ItemFacts" />} />;
+const FactsEditor = ({ item }: { item: PricedItem }) => {
+  const { t } = useTranslation(['facts', 'common', 'item']);
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const showRepriceSnackbar = useRepriceSnackbar();
+  const form = useFactsForm(item.facts);
+  const reprice = useReprice(item.id);
+  const [isSavedLocally, setIsSavedLocally] = useState(false);
+  const isSaved = isSavedLocally || reprice.isSuccess;
+
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  // A price fact is stored only together with its new valuation, so that the two always agree.
+  const saveFacts = form.handleSubmit(facts => {
+    if (havePriceFactsChanged(item.facts, facts)) {
+      reprice.mutate({ facts }, { onSuccess: showRepriceSnackbar });
+    } else {
+      dispatch(itemFactsChanged({ itemId: item.id, facts }));
+      setIsSavedLocally(true);
+    }
+  });
+
+  const footer = (
+    <>
+      <ValuationErrorNotice itemId={item.id} error={reprice.error} />
+      <Button label={t('common:actions.save')} isLoading={reprice.isPending} onPress={saveFacts} />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<Header title={t('item:facts.title')} />}
+      footer={footer}
+      contentStyle={styles.content}
+    >
+      <AppText color="inkMuted">{t('introduction')}</AppText>
+      {listFactKeys(item).map(factKey => (
+        <FactField key={factKey} form={form} factKey={factKey} item={item} />
+      ))}
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isSaved} />
+    </Screen>
+  );
+};
+
+export const ItemFactsScreen = ({ route }: RootScreenProps<'ItemFacts'>) => {
+  const item = useAppSelector(state => selectPricedItemById(state, route.params.itemId));
+  return item ? <FactsEditor item={item} /> : null;
+};
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingTop: SPACING.xs },
+});
