@@ -4,6 +4,12 @@ export interface OptionalPhrase {
   rank: number;
 }
 
+/** Text that is required unless the fitted title contains all of `titleTexts`. */
+export interface TitleDependentPhrase {
+  text: string;
+  titleTexts: string[];
+}
+
 export interface PhraseGroup {
   children: DraftNode[];
   separator: string;
@@ -12,7 +18,7 @@ export interface PhraseGroup {
 }
 
 /** A string is required text. Empty nodes produce no separator. */
-export type DraftNode = string | OptionalPhrase | PhraseGroup;
+export type DraftNode = string | OptionalPhrase | TitleDependentPhrase | PhraseGroup;
 
 /** A listing that is worded but not yet fitted to a marketplace's limits. */
 export interface ListingDraft {

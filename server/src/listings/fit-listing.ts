@@ -11,40 +11,50 @@ import {
 import type { DraftNode, ListingDraft, OptionalPhrase } from './draft';
 
 function listOptionalPhrases(node: DraftNode): OptionalPhrase[] {
-  if (typeof node === 'string') {
+  if (typeof node === 'string' || 'titleTexts' in node) {
     return [];
   }
   return 'children' in node ? node.children.flatMap(listOptionalPhrases) : [node];
 }
 
-function renderNode(node: DraftNode, keptPhrases: OptionalPhrase[]): string {
+function renderNode(node: DraftNode, keptPhrases: OptionalPhrase[], title: string): string {
   if (typeof node === 'string') {
     return node;
   }
-  if (!('children' in node)) {
+  if ('rank' in node) {
     return keptPhrases.includes(node) ? node.text : '';
   }
+  if ('titleTexts' in node) {
+    const isInTitle = node.titleTexts.every(text =>
+      title.toLowerCase().includes(text.toLowerCase()),
+    );
+    return isInTitle ? '' : node.text;
+  }
   const text = node.children
-    .map(child => renderNode(child, keptPhrases))
+    .map(child => renderNode(child, keptPhrases, title))
     .filter(Boolean)
     .join(node.separator);
   return text && node.finishText ? node.finishText(text) : text;
 }
 
 /** Renders the required text plus each optional phrase that still fits, in order of rank. */
-function renderWithinLimit(node: DraftNode, isWithinLimit: (text: string) => boolean): string {
+function renderWithinLimit(
+  node: DraftNode,
+  isWithinLimit: (text: string) => boolean,
+  title = '',
+): string {
   const phrases = listOptionalPhrases(node).sort((first, second) => first.rank - second.rank);
-  const fullText = renderNode(node, phrases);
+  const fullText = renderNode(node, phrases, title);
   if (isWithinLimit(fullText)) {
     return fullText;
   }
   const keptPhrases: OptionalPhrase[] = [];
   for (const phrase of phrases) {
-    if (isWithinLimit(renderNode(node, [...keptPhrases, phrase]))) {
+    if (isWithinLimit(renderNode(node, [...keptPhrases, phrase], title))) {
       keptPhrases.push(phrase);
     }
   }
-  return renderNode(node, keptPhrases);
+  return renderNode(node, keptPhrases, title);
 }
 
 function fitTitle(node: DraftNode, marketplace: Marketplace): string {
@@ -63,6 +73,7 @@ export function fitListing(draft: ListingDraft, marketplace: Marketplace): Listi
   const description = renderWithinLimit(
     draft.description,
     text => countDescriptionOverflow({ title, description: text, tags: [] }, marketplace) <= 0,
+    title,
   );
   return enforceListingLimits({ title, description, tags: draft.tags }, marketplace);
 }

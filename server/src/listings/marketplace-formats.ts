@@ -12,7 +12,15 @@ export interface MarketplaceFormat {
   /** A Fast Sale description has one sentence per line. */
   usesShortLines?: boolean;
   hasFollowers?: boolean;
-  bullet: string;
+  /** The title is the description's first line, so the next line must not repeat it. */
+  showsTitleInline?: boolean;
+  /** An SEO description lists the brand, model and color again, although its first sentence has them. */
+  expectsFullTable?: boolean;
+  omitsForSale?: boolean;
+  /** Elsewhere, shipping is either assumed or not allowed. */
+  mentionsShipping?: boolean;
+  /** Alternative prefixes for the lines of item specifics. */
+  bullets: string[];
   /** Replacements for types whose names contain a word that the marketplace forbids. */
   typeReplacements?: Record<string, string>;
   /** A sentence of the seller's note that matches one of these is left out. */
@@ -26,57 +34,63 @@ const BIDDING = /\b(auction|bids?|bidder|bidding)\b/i;
 const TRADES = /(?<!\bno )\b(trades?|swaps?)\b/i;
 
 // Each of these identifies the product for the few types that have it.
-const SPECIFICATIONS: FactKey[] = ['storage', 'carrierLock', 'battery', 'metal', 'edition'];
+const SPECIFICATIONS: FactKey[] = ['storage', 'carrierLock', 'battery', 'edition'];
 
 export const MARKETPLACE_FORMATS: Record<Marketplace, MarketplaceFormat> = {
   ebay: {
-    titleFacts: [...SPECIFICATIONS, 'size', 'color', 'material', 'year', 'measurements'],
+    titleFacts: [...SPECIFICATIONS, 'size', 'color', 'material', 'measurements', 'year'],
     titleSeparators: [' ', ' '],
     usesTitleCase: true,
     forbidsLikeNewInTitle: true,
-    bullet: '',
+    expectsFullTable: true,
+    bullets: [''],
     forbiddenNotePatterns: [OUTSIDE_PAYMENT],
   },
   facebook: {
-    titleFacts: [...SPECIFICATIONS, 'measurements', 'size', 'color', 'material'],
+    titleFacts: [...SPECIFICATIONS, 'measurements', 'size', 'color', 'material', 'year'],
     titleSeparators: [' - ', ', '],
     usesTitleCase: true,
-    bullet: '• ',
+    mentionsShipping: true,
+    bullets: ['• '],
   },
   poshmark: {
-    titleFacts: [...SPECIFICATIONS, 'color', 'material', 'size'],
+    titleFacts: [...SPECIFICATIONS, 'color', 'material', 'size', 'year'],
     titleSeparators: [' ', ' '],
     usesTitleCase: true,
+    expectsFullTable: true,
     hasFollowers: true,
-    bullet: '• ',
+    bullets: ['• '],
     forbiddenNotePatterns: [OUTSIDE_PAYMENT],
   },
   mercari: {
     titleFacts: [...SPECIFICATIONS, 'size', 'color', 'material', 'year'],
     titleSeparators: [' ', ' '],
     usesTitleCase: true,
+    expectsFullTable: true,
     usesShortLines: true,
     hasFollowers: true,
-    bullet: '- ',
+    bullets: ['- '],
     forbiddenNotePatterns: [OUTSIDE_PAYMENT, BIDDING, TRADES],
   },
   vinted: {
-    titleFacts: [...SPECIFICATIONS, 'color', 'material', 'size'],
+    titleFacts: [...SPECIFICATIONS, 'color', 'material', 'size', 'year'],
     titleSeparators: [', ', ', '],
     usesTitleCase: false,
+    omitsForSale: true,
     usesShortLines: true,
     hasFollowers: true,
-    bullet: '',
+    bullets: ['', '- ', '• '],
     forbiddenNotePatterns: [OUTSIDE_PAYMENT, OTHER_MARKETPLACE, BIDDING],
   },
   depop: {
-    titleFacts: [...SPECIFICATIONS, 'color', 'material', 'size'],
+    titleFacts: [...SPECIFICATIONS, 'color', 'material', 'size', 'year'],
     titleSeparators: [' - ', ', '],
     usesTitleCase: false,
     leadsWithEra: true,
+    showsTitleInline: true,
     usesShortLines: true,
     hasFollowers: true,
-    bullet: '',
+    bullets: ['', '- ', '• '],
     typeReplacements: { oriental_rug: 'rug' },
     forbiddenNotePatterns: [OUTSIDE_PAYMENT],
   },
@@ -85,21 +99,23 @@ export const MARKETPLACE_FORMATS: Record<Marketplace, MarketplaceFormat> = {
     titleSeparators: [', ', ', '],
     usesTitleCase: true,
     leadsWithEra: true,
+    expectsFullTable: true,
     hasFollowers: true,
-    bullet: '• ',
+    bullets: ['• '],
     forbiddenNotePatterns: [OUTSIDE_PAYMENT],
   },
   offerup: {
-    titleFacts: [...SPECIFICATIONS, 'size', 'measurements', 'color'],
+    titleFacts: [...SPECIFICATIONS, 'size', 'measurements', 'color', 'material', 'year'],
     titleSeparators: [' - ', ', '],
     usesTitleCase: true,
     usesShortLines: true,
-    bullet: '',
+    bullets: [''],
   },
   craigslist: {
     titleFacts: [...SPECIFICATIONS, 'size', 'measurements', 'material', 'color', 'year'],
     titleSeparators: [' - ', ', '],
     usesTitleCase: false,
-    bullet: '- ',
+    mentionsShipping: true,
+    bullets: ['- '],
   },
 };

@@ -4,14 +4,13 @@ const UNSPACED_SCRIPT = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p
 const STEM_LENGTH = 5;
 const MAX_SUFFIX_LENGTH = 3;
 
-/** Whether `text` contains every word of `phrase`, ignoring case, accents and order. */
+/** Whether `text` contains the words of `phrase` in sequence, ignoring case and accents. */
 export function containsWords(text: string, phrase: string): boolean {
-  const textWords = tokenizeText(text);
-  const phraseWords = tokenizeText(phrase);
-  return phraseWords.length > 0 && phraseWords.every(word => textWords.includes(word));
+  const phraseWords = tokenizeText(phrase).join(' ');
+  return phraseWords !== '' && ` ${tokenizeText(text).join(' ')} `.includes(` ${phraseWords} `);
 }
 
-/** Like `containsWords`, but accepts inflected forms: "screen has cracks" mentions "cracked screen". */
+/** Accepts inflected forms in any order: "screen has cracks" mentions "cracked screen". */
 export function mentionsPhrase(text: string, phrase: string): boolean {
   const textWords = tokenizeText(text);
   return tokenizeText(phrase).every(word => {

@@ -1,31 +1,22 @@
 import type { Color, Condition, FactKey, Facts } from '@tagworth/contract';
 import type { CatalogType } from '../../catalog/catalog-entries';
 
-/** What a buyer of this kind of item is invited to ask for. */
+/** What a Premium listing offers to send to a buyer of this kind of item. */
 export type Topic =
   | 'photos'
-  | 'angles'
   | 'closeUps'
-  | 'chestMeasurements'
-  | 'waistMeasurements'
+  | 'garmentMeasurements'
   | 'dimensions'
-  | 'careLabel'
-  | 'fabric'
   | 'soles'
   | 'interior'
   | 'lenses'
   | 'dial'
   | 'screen'
-  | 'specifications'
-  | 'modelLabel'
   | 'contents'
-  | 'markings'
   | 'frame'
   | 'pages'
-  | 'frontAndBack'
   | 'corners'
-  | 'neck'
-  | 'keys';
+  | 'neck';
 
 /** How the item is used. A painting is only displayed, so it is never called used or unused. */
 export type Usage = 'used' | 'worn' | 'read' | 'played' | 'displayed';
@@ -38,11 +29,11 @@ export type TextDetailKind =
   | 'color'
   | 'material'
   | 'medium'
-  | 'metal'
   | 'measurements'
   | 'dimensions'
   | 'storage'
   | 'year'
+  | 'decade'
   | 'publicationYear'
   | 'platform'
   | 'author'
@@ -52,12 +43,14 @@ export type TextDetailKind =
   | 'barcode'
   | 'included';
 
-export type WorkingStatus = 'works' | 'runs' | 'plays';
-export type Status = WorkingStatus | 'unlocked' | 'locked' | 'withBattery' | 'withoutBattery';
+export type Operation = 'works' | 'runs' | 'plays';
+export type Status = 'unlocked' | 'locked' | 'withBattery' | 'withoutBattery';
 export type Metal = NonNullable<Facts['metal']>;
 export type Damage = NonNullable<Facts['damage']>;
 export type Fault = 'partly' | 'no';
-export type Term = 'pickup' | 'pickupOnly' | 'shipping' | 'pickupOrShipping' | 'welcome' | 'firm';
+export type DeliveryTerm = 'pickup' | 'pickupOnly' | 'shipping' | 'pickupOrShipping';
+export type OfferTerm = 'welcome' | 'firm';
+export type Term = DeliveryTerm | OfferTerm;
 
 export type DetailValue =
   | { source: 'text'; kind: TextDetailKind; text: string }
@@ -77,7 +70,7 @@ export type Detail = DetailValue & {
 /** Everything that a listing may state, independent of style and language. */
 export interface ListingContent {
   type: CatalogType;
-  /** The type is only its category's stand-in, such as "Electronic device". */
+  /** The type's name is too broad to add anything to a model's. */
   hasGenericType: boolean;
   brand: string;
   model: string;
@@ -90,6 +83,8 @@ export interface ListingContent {
   isVintage: boolean;
   usage: Usage;
   condition: Condition;
+  /** Set when the seller says that a used item works. */
+  operation: Operation | null;
   fault: Fault | null;
   damage: Damage | null;
   flaws: string;
@@ -98,6 +93,7 @@ export interface ListingContent {
   price: number | null;
   topic: Topic;
   invitesFollowers: boolean;
-  terms: Term[];
+  deliveryTerm: DeliveryTerm | null;
+  offerTerm: OfferTerm | null;
   note: string;
 }

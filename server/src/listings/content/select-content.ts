@@ -6,7 +6,7 @@ import { MARKETPLACE_FORMATS } from '../marketplace-formats';
 import type { ListingContent } from './listing-content';
 import { selectDetails } from './select-details';
 import { selectIdentity } from './select-identity';
-import { selectNote, selectTerms } from './select-terms';
+import { selectDeliveryTerm, selectNote } from './select-terms';
 import { cleanSellerText, isEmptyAnswer, joinLines } from './seller-text';
 import { getTypeTraits } from './type-traits';
 
@@ -25,10 +25,11 @@ export function selectContent(
 ): ListingContent {
   const { item, marketplace, profile } = request;
   const { facts } = item;
+  const { offers = null } = profile.terms;
   const format = MARKETPLACE_FORMATS[marketplace];
   const itemType = catalog.resolveType(item.itemType, item.category);
   const type = catalog.getType(format.typeReplacements?.[itemType.id] ?? itemType.id);
-  const { usage, topic, unmeasuredTopic = topic } = getTypeTraits(type);
+  const { usage, operation, topic, unmeasuredTopic = topic } = getTypeTraits(type);
 
   const price = selectPrice(request, type, rate);
   const flaws = joinLines(cleanSellerText(facts.flaws, marketplace), '; ');
@@ -42,6 +43,8 @@ export function selectContent(
     isVintage: hasVintageYear(facts),
     usage,
     condition: item.condition,
+    // Saying that a new item works would cast doubt on its being new.
+    operation: facts.working === 'yes' && item.condition !== 'new' ? operation : null,
     fault: facts.working === 'partly' || facts.working === 'no' ? facts.working : null,
     damage: facts.damage ?? null,
     flaws: isEmptyAnswer(flaws) ? '' : flaws,
@@ -49,7 +52,8 @@ export function selectContent(
     price,
     topic: facts.measurements ? topic : unmeasuredTopic,
     invitesFollowers: isRegularSeller && format.hasFollowers === true,
-    terms: selectTerms(profile.terms, type, marketplace, price),
+    deliveryTerm: selectDeliveryTerm(profile.terms, type, marketplace),
+    offerTerm: offers === 'firm' && price === null ? null : offers,
     note: selectNote(profile.terms, marketplace),
   };
 }

@@ -6,34 +6,34 @@ import type { Detail, DetailValue, TextDetailKind } from './listing-content';
 import { cleanSellerText, isEmptyAnswer, joinLines } from './seller-text';
 import { getTypeTraits, type TypeTraits } from './type-traits';
 
-type DetailFactKey = Exclude<FactKey, 'flaws' | 'damage'>;
-type TextFactKey = Exclude<DetailFactKey, 'working' | 'carrierLock' | 'battery' | 'metal'>;
+type DetailFactKey = Exclude<FactKey, 'working' | 'flaws' | 'damage'>;
+type TextFactKey = Exclude<DetailFactKey, 'carrierLock' | 'battery' | 'metal'>;
 
 // prettier-ignore
 const READING_ORDER: DetailFactKey[] = [
-  'author', 'platform', 'size', 'storage', 'carrierLock', 'color', 'metal', 'material',
-  'measurements', 'edition', 'year', 'working', 'battery', 'included', 'isbn', 'barcode',
+  'author', 'platform', 'color', 'metal', 'material', 'year', 'size', 'storage', 'carrierLock',
+  'measurements', 'edition', 'isbn', 'barcode', 'battery', 'included',
 ];
 
 const MAX_PHRASE_LENGTH = 60;
+/** Keeps the item's sentence readable, and short enough to always fit beside the flaws. */
+const MAX_TOTAL_PHRASE_LENGTH = 120;
 const SENTENCE_PUNCTUATION = /[!?:;。！？：；]|\p{L}{3}\. /u;
 
-/** The forms that read correctly inside a sentence: "measures 80 x 40 cm", but not "measures waist 32". */
+/** The values that read correctly inside a sentence: "from 1998", but not "from bought last year". */
 const PHRASE_PATTERNS: Partial<Record<FactKey, RegExp>> = {
   size: /^[^,]{1,16}$/,
-  storage: /^\d+ ?[GTM][Bo]$/i,
-  color: /^[^,]{1,24}$/,
-  material: /^[^,]{1,30}$/,
-  measurements: /^\d(?!.*\p{L}{7})/u,
-  year: /^\d{4}$/,
+  storage: /^\d+ ?[GTM][Bo]\b/i,
+  year: /^(\d{4}|\d{1,3}0'?s)$/,
 };
 
-function getTextKind(factKey: TextFactKey, traits: TypeTraits): TextDetailKind {
+function getTextKind(factKey: TextFactKey, text: string, traits: TypeTraits): TextDetailKind {
   switch (factKey) {
+    case 'year':
+      return /0'?s$/.test(text) ? 'decade' : traits.year;
     case 'size':
     case 'material':
     case 'measurements':
-    case 'year':
     case 'author':
       return traits[factKey];
     default:
@@ -53,8 +53,6 @@ function readValue(
   marketplace: Marketplace,
 ): DetailValue | undefined {
   switch (factKey) {
-    case 'working':
-      return facts.working === 'yes' ? { source: 'status', status: traits.working } : undefined;
     case 'carrierLock':
       return facts.carrierLock && { source: 'status', status: facts.carrierLock };
     case 'battery': {
@@ -74,7 +72,7 @@ function readValue(
     const isRedundant = traits.color === 'ignored' || color === facts.metal;
     return isRedundant ? undefined : { source: 'color', color };
   }
-  return { source: 'text', kind: getTextKind(factKey, traits), text: normalizeCode(text) };
+  return { source: 'text', kind: getTextKind(factKey, text, traits), text: normalizeCode(text) };
 }
 
 function isPhrase(factKey: FactKey, value: DetailValue, traits: TypeTraits): boolean {
@@ -104,15 +102,20 @@ export function selectDetails(
   marketplace: Marketplace,
 ): Detail[] {
   const traits = getTypeTraits(type);
+  let totalPhraseLength = 0;
   return READING_ORDER.flatMap(factKey => {
     const value = readValue(factKey, facts, traits, marketplace);
     if (!value) {
       return [];
     }
+    const length = value.source === 'text' ? value.text.length : 0;
+    const fitsSentence =
+      isPhrase(factKey, value, traits) && totalPhraseLength + length <= MAX_TOTAL_PHRASE_LENGTH;
+    totalPhraseLength += fitsSentence ? length : 0;
     return {
       ...value,
       factKey,
-      isPhrase: isPhrase(factKey, value, traits),
+      isPhrase: fitsSentence,
       isEssential: factKey === FACT_PROFILES[type.group].essentialFactKey,
       startsWithBrand: value.source === 'text' && startsWithBrand(value.text, type, catalog),
     };

@@ -22,9 +22,9 @@ function findAbbreviation(model: CatalogModel): string {
   return isAlias && /^[A-Z]/.test(initials) ? initials : '';
 }
 
-/** "Shoes" is the one stand-in type that sellers also write. */
+/** "Electronic device" or "Console accessory". "Shoes" is the one stand-in that sellers also write. */
 function isGenericType(type: CatalogType): boolean {
-  return type.id === `other_${type.category}` && type.category !== 'shoes';
+  return /^other_(?!shoes)|_accessory$/.test(type.id);
 }
 
 function selectNaming(

@@ -2,39 +2,26 @@ import type { Marketplace, SellerTerms } from '@tagworth/contract';
 import type { CatalogType } from '../../catalog/catalog-entries';
 import { MARKETPLACE_RULES } from '../../marketplaces/marketplace-table';
 import { MARKETPLACE_FORMATS } from '../marketplace-formats';
-import type { Term } from './listing-content';
+import type { DeliveryTerm } from './listing-content';
 import { cleanSellerText, hasContactDetails } from './seller-text';
 
-function selectDeliveryTerm(
+export function selectDeliveryTerm(
   terms: SellerTerms,
   type: CatalogType,
   marketplace: Marketplace,
-): Term | undefined {
-  const { delivery } = MARKETPLACE_RULES[marketplace];
-  // Where every order ships, pickup is not allowed and shipping needs no mention.
-  if (delivery === 'shipping') {
-    return undefined;
-  }
-  const canShip = terms.shipping && delivery === 'both' && type.shippingSize !== 'freight';
+): DeliveryTerm | null {
+  const canPickUp = terms.pickup && MARKETPLACE_RULES[marketplace].delivery !== 'shipping';
+  const canShip =
+    terms.shipping &&
+    MARKETPLACE_FORMATS[marketplace].mentionsShipping &&
+    type.shippingSize !== 'freight';
   if (canShip) {
-    return terms.pickup ? 'pickupOrShipping' : 'shipping';
+    return canPickUp ? 'pickupOrShipping' : 'shipping';
   }
-  if (terms.pickup) {
+  if (canPickUp) {
     return terms.shipping === false ? 'pickupOnly' : 'pickup';
   }
-  return undefined;
-}
-
-export function selectTerms(
-  terms: SellerTerms,
-  type: CatalogType,
-  marketplace: Marketplace,
-  price: number | null,
-): Term[] {
-  const offerTerm = terms.offers === 'firm' && price === null ? undefined : terms.offers;
-  return [selectDeliveryTerm(terms, type, marketplace), offerTerm].filter(
-    term => term !== undefined,
-  );
+  return null;
 }
 
 /** The seller's note, without the sentences that the marketplace forbids. */

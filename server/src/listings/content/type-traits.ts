@@ -1,6 +1,6 @@
 import type { CatalogType } from '../../catalog/catalog-entries';
 import type { TypeGroup } from '../../catalog/type-groups';
-import type { SizeKind, Topic, Usage, WorkingStatus } from './listing-content';
+import type { SizeKind, Topic, Usage, Operation } from './listing-content';
 
 /** How listings speak of a kind of item. */
 export interface TypeTraits {
@@ -13,7 +13,7 @@ export interface TypeTraits {
   measurements: 'measurements' | 'dimensions';
   year: 'year' | 'publicationYear';
   author: 'author' | 'artist';
-  working: WorkingStatus;
+  operation: Operation;
   /**
    * `ignored`: the color in the photo is only the cover's or the box's.
    * `metallic`: "gold" or "silver" beside the name would be read as the metal.
@@ -31,23 +31,19 @@ const GOODS: TypeTraits = {
   measurements: 'dimensions',
   year: 'year',
   author: 'artist',
-  working: 'works',
+  operation: 'works',
   color: 'stated',
 };
 const WORN: TypeTraits = { ...GOODS, usage: 'worn', size: 'size', measurements: 'measurements' };
-const GARMENT: TypeTraits = { ...WORN, topic: 'careLabel' };
-const UPPER_GARMENT: TypeTraits = { ...GARMENT, unmeasuredTopic: 'chestMeasurements' };
-const LOWER_GARMENT: TypeTraits = { ...GARMENT, unmeasuredTopic: 'waistMeasurements' };
+const GARMENT: TypeTraits = { ...WORN, unmeasuredTopic: 'garmentMeasurements' };
 const FOOTWEAR: TypeTraits = { ...WORN, topic: 'soles', size: 'shoeSize' };
 const BAG: TypeTraits = { ...GOODS, topic: 'interior' };
-const DEVICE: TypeTraits = { ...GOODS, topic: 'modelLabel' };
 const HANDHELD: TypeTraits = { ...GOODS, topic: 'screen', isKnownByModel: true };
-const FURNITURE: TypeTraits = { ...GOODS, topic: 'angles', unmeasuredTopic: 'dimensions' };
+const FURNITURE: TypeTraits = { ...GOODS, unmeasuredTopic: 'dimensions' };
 const BOXED_SET: TypeTraits = { ...GOODS, topic: 'contents', color: 'ignored' };
 const RECORDING: TypeTraits = {
   ...GOODS,
   usage: 'played',
-  topic: 'frontAndBack',
   color: 'ignored',
 };
 const PUBLICATION: TypeTraits = {
@@ -59,21 +55,21 @@ const PUBLICATION: TypeTraits = {
 const COLLECTIBLE: TypeTraits = {
   ...GOODS,
   usage: 'displayed',
-  topic: 'markings',
+  topic: 'closeUps',
   color: 'metallic',
 };
-const INSTRUMENT: TypeTraits = { ...GOODS, usage: 'played', working: 'plays', topic: 'closeUps' };
+const INSTRUMENT: TypeTraits = { ...GOODS, usage: 'played', operation: 'plays', topic: 'closeUps' };
 
 const GROUP_TRAITS: Record<TypeGroup, TypeTraits> = {
-  top: UPPER_GARMENT,
-  knitwear: UPPER_GARMENT,
-  outerwear: UPPER_GARMENT,
-  pants: LOWER_GARMENT,
-  dress_skirt: LOWER_GARMENT,
-  formalwear: UPPER_GARMENT,
-  activewear: { ...GARMENT, unmeasuredTopic: 'dimensions' },
-  underwear: GARMENT,
-  other_clothing: GARMENT,
+  top: GARMENT,
+  knitwear: GARMENT,
+  outerwear: GARMENT,
+  pants: GARMENT,
+  dress_skirt: GARMENT,
+  formalwear: GARMENT,
+  activewear: GARMENT,
+  underwear: WORN,
+  other_clothing: WORN,
 
   sneakers: FOOTWEAR,
   boots: FOOTWEAR,
@@ -88,24 +84,24 @@ const GROUP_TRAITS: Record<TypeGroup, TypeTraits> = {
   eyewear: { ...WORN, topic: 'lenses' },
   cosmetics: GOODS,
 
-  watch: { ...WORN, topic: 'dial', size: 'caseSize', working: 'runs', color: 'metallic' },
-  jewelry: { ...WORN, topic: 'markings', color: 'metallic' },
+  watch: { ...WORN, topic: 'dial', size: 'caseSize', operation: 'runs', color: 'metallic' },
+  jewelry: { ...WORN, topic: 'closeUps', color: 'metallic' },
 
   phone: HANDHELD,
   tablet: HANDHELD,
-  computer: { ...GOODS, topic: 'specifications' },
-  computer_part: DEVICE,
-  peripheral: DEVICE,
-  display: { ...DEVICE, size: 'screenSize' },
-  audio: DEVICE,
+  computer: GOODS,
+  computer_part: { ...GOODS, color: 'ignored' },
+  peripheral: GOODS,
+  display: { ...GOODS, size: 'screenSize' },
+  audio: GOODS,
   headphones: { ...GOODS, topic: 'closeUps' },
-  camera: { ...GOODS, topic: 'angles' },
+  camera: GOODS,
   optics: { ...GOODS, topic: 'lenses' },
   wearable: { ...HANDHELD, usage: 'worn', topic: 'closeUps' },
-  home_electronics: DEVICE,
+  home_electronics: GOODS,
   electronics_accessory: GOODS,
 
-  console: { ...DEVICE, isKnownByModel: true },
+  console: { ...GOODS, isKnownByModel: true },
   video_game: RECORDING,
   gaming_accessory: { ...GOODS, topic: 'closeUps' },
   building_set: BOXED_SET,
@@ -120,27 +116,27 @@ const GROUP_TRAITS: Record<TypeGroup, TypeTraits> = {
   bed: FURNITURE,
   lighting: FURNITURE,
   decor: { ...FURNITURE, usage: 'displayed', color: 'metallic' },
-  home_textile: { ...FURNITURE, topic: 'fabric' },
-  kitchenware: { ...GOODS, topic: 'markings', color: 'metallic' },
-  baby_gear: DEVICE,
+  home_textile: { ...FURNITURE, topic: 'closeUps' },
+  kitchenware: { ...GOODS, topic: 'closeUps', color: 'metallic' },
+  baby_gear: GOODS,
   household_goods: FURNITURE,
 
-  power_tool: DEVICE,
+  power_tool: GOODS,
   hand_tool: { ...GOODS, topic: 'closeUps' },
-  garden_machine: { ...DEVICE, working: 'runs' },
-  workshop_equipment: DEVICE,
-  kitchen_appliance: DEVICE,
-  home_appliance: DEVICE,
-  major_appliance: { ...DEVICE, unmeasuredTopic: 'dimensions' },
+  garden_machine: { ...GOODS, operation: 'runs' },
+  workshop_equipment: GOODS,
+  kitchen_appliance: GOODS,
+  home_appliance: GOODS,
+  major_appliance: { ...GOODS, unmeasuredTopic: 'dimensions' },
   personal_care_appliance: GOODS,
 
   bicycle: { ...GOODS, topic: 'frame', size: 'frameSize' },
   wheeled_gear: { ...GOODS, topic: 'closeUps' },
-  fitness_machine: { ...DEVICE, unmeasuredTopic: 'dimensions' },
+  fitness_machine: { ...GOODS, unmeasuredTopic: 'dimensions' },
   camping_gear: GOODS,
   sports_gear: { ...GOODS, topic: 'closeUps' },
   board_ski: { ...GOODS, topic: 'closeUps', size: 'size' },
-  protective_gear: GARMENT,
+  protective_gear: WORN,
 
   book: { ...PUBLICATION, topic: 'pages' },
   periodical: PUBLICATION,
@@ -148,34 +144,32 @@ const GROUP_TRAITS: Record<TypeGroup, TypeTraits> = {
   music_media: RECORDING,
 
   trading_card: { ...COLLECTIBLE, topic: 'corners', color: 'ignored' },
-  coin_stamp: { ...COLLECTIBLE, topic: 'frontAndBack', color: 'ignored' },
+  coin_stamp: { ...COLLECTIBLE, color: 'ignored' },
   artwork: {
     ...COLLECTIBLE,
-    topic: 'closeUps',
     unmeasuredTopic: 'dimensions',
     material: 'medium',
     color: 'ignored',
   },
   antique: COLLECTIBLE,
   figurine: COLLECTIBLE,
-  memorabilia: { ...COLLECTIBLE, topic: 'closeUps' },
+  memorabilia: COLLECTIBLE,
 
   string_instrument: { ...INSTRUMENT, topic: 'neck' },
-  keyboard_instrument: { ...INSTRUMENT, topic: 'keys' },
+  keyboard_instrument: INSTRUMENT,
   wind_instrument: { ...INSTRUMENT, color: 'metallic' },
   percussion: INSTRUMENT,
-  music_electronics: { ...GOODS, topic: 'angles' },
+  music_electronics: GOODS,
   music_accessory: GOODS,
 };
 
 /** Types that their group's traits would misdescribe. */
 const TYPE_TRAITS: Record<string, Partial<TypeTraits>> = {
   glasses_case: GOODS,
-  clothing_lot: { topic: 'photos' },
   loose_gemstone: { usage: 'displayed', topic: 'closeUps' },
   kids_bike: { size: 'objectSize' },
   zither: { topic: 'closeUps' },
-  booster_pack: { topic: 'frontAndBack' },
+  booster_pack: { topic: 'photos' },
   card_box: { topic: 'closeUps' },
   other_books_media: { usage: 'used' },
   office_supplies: { ...BOXED_SET, unmeasuredTopic: undefined },

@@ -4,7 +4,12 @@ import { containsWords } from '../text-matching';
 import type { NamePart } from '../wording/wording';
 import { findSynonym } from './search-terms';
 import type { SentenceBuilder } from './sentence-builder';
-import { getConditionKeyword, getWarning, selectTitleDetails } from './title-keywords';
+import {
+  getConditionKeyword,
+  getEraKeyword,
+  getWarning,
+  selectTitleDetails,
+} from './title-keywords';
 import type { WordedDetail } from './word-details';
 
 type NameNodes = Partial<Record<NamePart, DraftNode>>;
@@ -31,28 +36,34 @@ function createTypeNode(builder: SentenceBuilder): DraftNode {
   const { content, name, style } = builder;
   const { model, type } = name.parts;
   // Prose leaves out a type that the model implies, but buyers still search for it.
-  if (!type && style === 'seo' && content.namedBy !== 'type' && !content.hasGenericType) {
+  if (
+    !type &&
+    style === 'seo' &&
+    content.namedBy !== 'type' &&
+    !content.hasGenericType &&
+    !name.parts.author
+  ) {
     return createPhrase(builder, name.noun.text, RANKS.terms);
   }
   const phrase = createPhrase(builder, type, RANKS.typeName);
   return model ? phrase : phrase.text;
 }
 
-function createNameNodes(builder: SentenceBuilder, nameDetails: WordedDetail[]): NameNodes {
-  const { content, format, name, style, wording } = builder;
-  const { brand, model } = name.parts;
-  const isTitled = content.namedBy === 'title';
-  const showsEra =
-    content.isVintage &&
-    (format.leadsWithEra || (style !== 'fast_sale' && !isTitled)) &&
-    !containsWords(name.fullName, wording.title.vintage);
+function createNameNodes(
+  builder: SentenceBuilder,
+  era: string,
+  nameDetails: WordedDetail[],
+): NameNodes {
+  const { content, name, wording } = builder;
+  const { brand, model, metal } = name.parts;
   const setText = builder.fillTemplate(wording.title.set, { count: `${content.quantity}` });
 
   return {
     set: createPhrase(builder, content.quantity > 1 ? setText : '', RANKS.warning),
-    vintage: createPhrase(builder, showsEra ? wording.title.vintage : '', RANKS.fact),
+    vintage: createPhrase(builder, era, RANKS.fact),
     brand,
-    model: isTitled ? '' : model,
+    model,
+    metal: createPhrase(builder, metal, RANKS.essentialFact),
     type: createTypeNode(builder),
     ...Object.fromEntries(
       nameDetails.map(detail => [detail.factKey, createDetailPhrase(builder, detail)]),
@@ -70,7 +81,7 @@ export function draftTitle(builder: SentenceBuilder, details: WordedDetail[]): D
   const hasSeparators = afterName !== ' ';
 
   const { nameDetails, trailingDetails } = selectTitleDetails(builder, details);
-  const nameNodes = createNameNodes(builder, nameDetails);
+  const nameNodes = createNameNodes(builder, getEraKeyword(builder, details), nameDetails);
   const getNodes = (parts: NamePart[]) => parts.map(part => nameNodes[part] ?? '');
   const productName = joinNodes(' ', getNodes(order));
   const authorText = author && builder.fillTemplate(wording.title.author, { author });
@@ -78,15 +89,12 @@ export function draftTitle(builder: SentenceBuilder, details: WordedDetail[]): D
   const synonym = showsSynonym ? content.modelAbbreviation || findSynonym(builder) : '';
 
   const heading = joinNodes(hasSeparators ? ' / ' : ' ', [
-    joinNodes(' ', [
-      isTitled ? model : productName,
-      { text: authorText, rank: RANKS.essentialFact },
-    ]),
+    joinNodes(' ', [productName, { text: authorText, rank: RANKS.essentialFact }]),
     createPhrase(builder, synonym, RANKS.synonym),
   ]);
   const facts = [
     { text: platform, rank: RANKS.essentialFact },
-    isTitled ? productName : '',
+
     ...getNodes((['vintage', 'set'] as const).filter(part => !order.includes(part))),
     ...trailingDetails.map(detail => createDetailPhrase(builder, detail)),
   ];

@@ -1,4 +1,4 @@
-import type { FactKey, Language } from '@tagworth/contract';
+import { type FactKey, isColor, type Language } from '@tagworth/contract';
 import type { TypeNoun } from '../../catalog/catalog-rows';
 import { tokenizeText } from '../../catalog/normalize-text';
 import type { ListingContent } from '../content/listing-content';
@@ -7,11 +7,14 @@ import type { NamePart, Template, Wording } from '../wording/wording';
 import { lowercaseFirstLetter } from './letter-case';
 import { renderTemplate, type Slots } from './template';
 
+const NAME_FACT_KEYS = ['author', 'platform', 'color', 'metal', 'material'] as const;
+type NameFacts = Record<(typeof NAME_FACT_KEYS)[number], string>;
+
 export interface ItemName {
   /** The type's name as it reads inside a sentence, plural for a set where the language allows. */
   noun: TypeNoun;
   /** A part is empty when another one already contains it. */
-  parts: Record<'brand' | 'model' | 'type' | 'author' | 'platform', string>;
+  parts: Record<'brand' | 'model' | 'type', string> & NameFacts;
   /** The name for a sentence: "black Nike Air Max 90 sneakers". */
   fullName: string;
   /** The facts that `fullName` states. */
@@ -31,71 +34,90 @@ function getTypeNoun(content: ListingContent, language: Language, { grammar }: W
     : { ...noun, text };
 }
 
-function findPhrase({ details }: ListingContent, factKey: FactKey): string {
-  const detail = details.find(candidate => candidate.factKey === factKey);
-  return detail?.source === 'text' && detail.isPhrase ? detail.text : '';
-}
-
-/** A precious metal or a short material, where the language puts it before the type: "wool coat". */
-function findNameMaterial(
-  { details, model }: ListingContent,
+/** The facts that read as part of the name. The others are empty. */
+function getNameFacts(
+  content: ListingContent,
+  noun: TypeNoun,
   language: Language,
-  { names, grammar, metals }: Wording,
-): { factKey: FactKey; text: string } | undefined {
-  const detail = details.find(({ factKey }) => factKey === 'metal' || factKey === 'material');
-  if (!detail || model || !names.order.includes('material')) {
-    return undefined;
+  wording: Wording,
+): NameFacts {
+  const { brand, model, details } = content;
+  const { colors, grammar, metals } = wording;
+
+  function getText(factKey: FactKey, { isModifier = false } = {}): string {
+    const detail = details.find(candidate => candidate.factKey === factKey && candidate.isPhrase);
+    switch (detail?.source) {
+      case 'color':
+        return renderTemplate(colors[detail.color], {}, noun, grammar);
+      case 'metal':
+        return renderTemplate(metals[detail.metal], {}, noun, grammar);
+      case 'text':
+        if (!isModifier) {
+          return detail.text;
+        }
+        return detail.kind !== 'medium' && grammar.modifierPattern?.test(detail.text)
+          ? lowercaseFirstLetter(detail.text, language, grammar)
+          : '';
+      default:
+        return '';
+    }
   }
-  if (detail.source === 'metal') {
-    const isPrecious = ['silver', 'gold', 'platinum'].includes(detail.metal);
-    return isPrecious ? { factKey: 'metal', text: metals[detail.metal] } : undefined;
-  }
-  const text = detail.source === 'text' && detail.kind === 'material' ? detail.text : '';
-  return /^\p{L}+( \p{Ll}+)?$/u.test(text) && !grammar.partPattern?.test(text)
-    ? { factKey: 'material', text: lowercaseFirstLetter(text, language, grammar) }
-    : undefined;
+
+  const metal = getText('metal');
+  const namesMaterial = metal !== '' || MATERIAL_IN_TYPE_NAME.test(noun.text);
+  // "Gray Blue Yeti" would read as two colors.
+  const namesColor = tokenizeText(`${brand} ${model}`).some(isColor);
+  return {
+    author: getText('author'),
+    platform: getText('platform'),
+    color: namesColor ? '' : getText('color', { isModifier: true }),
+    metal,
+    material: model || namesMaterial ? '' : getText('material', { isModifier: true }),
+  };
 }
 
 /** "REP Fitness" and "fitness accessory" make "REP Fitness accessory". */
 function removeRepeatedWord(precedingText: string, typeName: string): string {
   const [firstWord = '', ...otherWords] = typeName.split(' ');
-  const isRepeated = ` ${precedingText}`.toLowerCase().endsWith(` ${firstWord.toLowerCase()}`);
-  return isRepeated && otherWords.length > 0 ? otherWords.join(' ') : typeName;
+  const isRepeated = otherWords.length > 0 && containsWords(precedingText, firstWord);
+  return isRepeated ? otherWords.join(' ') : typeName;
+}
+
+function getTypePart(
+  content: ListingContent,
+  typeName: string,
+  { author, platform }: NameFacts,
+): string {
+  const { model, namedBy, quantity, type } = content;
+  if (namedBy === 'title') {
+    const isImplied =
+      platform !== '' || content.hasGenericType || (author !== '' && type.id === 'book');
+    return isImplied && quantity === 1 ? '' : typeName;
+  }
+  // "Detroit Jacket" needs no "work jacket" after it.
+  const modelNamesType =
+    containsWords(model, typeName) || tokenizeText(model).at(-1) === tokenizeText(typeName).at(-1);
+  return modelNamesType || (namedBy === 'model' && quantity === 1) ? '' : typeName;
 }
 
 function getNameParts(
   content: ListingContent,
-  typeName: string,
+  noun: TypeNoun,
+  facts: NameFacts,
   language: Language,
 ): ItemName['parts'] {
-  const { brand, model, namedBy, quantity, hasGenericType } = content;
-  const author = findPhrase(content, 'author');
-  const platform = findPhrase(content, 'platform');
-
-  if (containsWords(typeName, brand) && namedBy === 'type') {
-    // "LEGO Titanic set" or "set de LEGO Titanic", instead of "LEGO Titanic LEGO set".
-    return language === 'en' && typeName.startsWith(`${brand} `)
-      ? { brand, model, type: typeName.slice(brand.length + 1), author, platform }
-      : { brand: '', model: `${typeName} ${model}`.trim(), type: '', author, platform };
-  }
-  // "Detroit Jacket" needs no "work jacket" after it.
-  const modelNamesType =
-    namedBy !== 'title' &&
-    (containsWords(model, typeName) ||
-      tokenizeText(model).at(-1) === tokenizeText(typeName).at(-1));
-  const shortTypeName =
-    language === 'en' && namedBy !== 'title'
-      ? removeRepeatedWord(model || brand, typeName)
-      : typeName;
-  const isTypeImplied =
-    quantity === 1 &&
-    (namedBy === 'model' || (namedBy === 'title' && (platform !== '' || hasGenericType)));
+  const { brand, model } = content;
+  const typePart = getTypePart(content, noun.text, facts);
+  // Only an English type name starts with a word that it can do without.
+  const type = language === 'en' ? removeRepeatedWord(`${brand} ${model}`, typePart) : typePart;
+  const otherParts = [model, type, facts.author, facts.platform];
   return {
-    brand: containsWords(`${model} ${author} ${platform}`, brand) ? '' : brand,
+    ...facts,
+    brand: otherParts.some(part => containsWords(part, brand)) ? '' : brand,
     model,
-    type: modelNamesType || isTypeImplied ? '' : shortTypeName,
-    author: containsWords(model, author) ? '' : author,
-    platform: containsWords(model, platform) ? '' : platform,
+    type,
+    author: containsWords(model, facts.author) ? '' : facts.author,
+    platform: containsWords(model, facts.platform) ? '' : facts.platform,
   };
 }
 
@@ -105,13 +127,12 @@ export function createItemName(
   wording: Wording,
 ): ItemName {
   const { names, grammar } = wording;
+  const { authored, authoredBeforeVowel = authored } = names;
   const noun = getTypeNoun(content, language, wording);
-  const parts = getNameParts(content, noun.text, language);
+  const facts = getNameFacts(content, noun, language, wording);
+  const parts = getNameParts(content, noun, facts, language);
+  const { color, author, platform } = parts;
   const isTitled = content.namedBy === 'title';
-  const colorDetail = content.details.find(detail => detail.source === 'color');
-  const color = colorDetail?.isPhrase
-    ? renderTemplate(wording.colors[colorDetail.color], {}, noun, grammar)
-    : '';
 
   /** Returns `name` unchanged when a value in `slots` is empty. */
   function extendName(name: string, template: Template, slots: Slots): string {
@@ -119,38 +140,26 @@ export function createItemName(
     return hasValues ? renderTemplate(template, { name, ...slots }, noun, grammar) : name;
   }
 
-  const foundMaterial = findNameMaterial(content, language, wording);
-  // A "leather jacket" or "silk scarf" already names its material.
-  const material = MATERIAL_IN_TYPE_NAME.test(noun.text) ? undefined : foundMaterial;
-  const productParts: Partial<Record<NamePart, string>> = {
+  const orderedParts: Partial<Record<NamePart, string>> = {
     ...parts,
-    model: isTitled ? '' : parts.model,
-    material: material?.text,
+    model: extendName(parts.model, names.quoted, { title: isTitled ? parts.model : '' }),
+    color: '',
   };
   const productName = names.order
-    .map(part => productParts[part])
+    .map(part => orderedParts[part])
     .filter(Boolean)
     .join(' ');
 
-  let name = isTitled
-    ? extendName('', names.quoted, { title: parts.model })
-    : extendName(productName, names.colored, { color });
-  name = extendName(name, names.authored, { author: parts.author });
-  name = extendName(name, names.forPlatform, { platform: parts.platform });
-  name = extendName(name, names.titled, { product: isTitled ? productName : '' });
+  let name = extendName(productName, names.colored, { color });
+  name = extendName(name, /^[AEIOUÉ]/.test(author) ? authoredBeforeVowel : authored, { author });
+  name = extendName(name, names.forPlatform, { platform });
   name = extendName(name, names.set, { count: content.quantity > 1 ? `${content.quantity}` : '' });
 
   return {
     noun,
     parts,
     fullName: name,
-    factKeys: content.details
-      .filter(
-        ({ source, factKey }) =>
-          source === 'color' || ['author', 'platform', material?.factKey].includes(factKey),
-      )
-      .filter(detail => detail.isPhrase)
-      .map(detail => detail.factKey),
-    canFollowArticle: !isTitled && content.quantity === 1 && !/^the /i.test(productName),
+    factKeys: NAME_FACT_KEYS.filter(factKey => facts[factKey]),
+    canFollowArticle: !isTitled && content.quantity === 1 && !/^the /i.test(name),
   };
 }

@@ -1,84 +1,69 @@
 import { type DraftNode, joinNodes } from '../draft';
 import type { SentenceBuilder } from './sentence-builder';
-import { wordClosing } from './word-closing';
-import { getCosmeticCondition, hasSevereDefect, wordDefects } from './word-condition';
-import { wordDetailSentence, type WordedDetail } from './word-details';
+import { wordInvitation, wordTerms } from './word-closing';
+import { wordCondition, type WordedCondition } from './word-condition';
+import { describeItem, type WordedDetail } from './word-details';
 
-const MAX_CLAUSES_PER_SENTENCE = 3;
-
-/** Splits into groups of nearly equal size: four clauses make two and two. */
-function groupBySentence(details: WordedDetail[]): WordedDetail[][] {
-  const sentenceCount = Math.ceil(details.length / MAX_CLAUSES_PER_SENTENCE);
-  const clauseCount = Math.ceil(details.length / sentenceCount);
-  return Array.from({ length: sentenceCount }, (_, index) =>
-    details.slice(index * clauseCount, (index + 1) * clauseCount),
-  );
-}
-
-/** States a verb that every clause shares once: "is a size M and made of wool". */
-function joinClauses({ wording }: SentenceBuilder, details: WordedDetail[]): string {
-  const { listSeparator, lastClauseSeparator } = wording.punctuation;
-  const verb = /^\S+ /.exec(details[0]?.clause ?? '')?.[0] ?? '';
-  const sharedLength = details.every(({ clause }) => clause.startsWith(verb)) ? verb.length : 0;
-  const clauses = details.map(({ clause }, index) => clause.slice(index > 0 ? sharedLength : 0));
-  return [clauses.slice(0, -1).join(listSeparator), clauses.at(-1)]
-    .filter(Boolean)
-    .join(lastClauseSeparator);
-}
-
-/** The paragraphs about the item, each as a list of sentences. */
-function wordItemParagraphs(builder: SentenceBuilder, details: WordedDetail[]): DraftNode[][] {
+/** The item, its facts and its condition, in one or two sentences. */
+function wordIntro(
+  builder: SentenceBuilder,
+  phrases: string[],
+  condition: WordedCondition,
+): string {
   const { content, name } = builder;
-  const { premium } = builder.wording;
-  const clauseGroups = groupBySentence(details.filter(detail => detail.clause));
-  const clauseSentences = clauseGroups.map(group => ({
-    text: builder.fillSentence(premium.clauseSentence, { clauses: joinClauses(builder, group) }),
-    rank: Math.min(...group.map(detail => detail.rank)),
-  }));
-  const wordOtherSentences = () =>
-    details
-      .filter(detail => !detail.clause)
-      .map(detail => wordDetailSentence(builder, detail, premium.included));
-  const selectCondition = () => builder.selectPhrase(premium.conditions[content.condition]);
-
-  const [firstGroup] = clauseGroups;
-  if (!firstGroup || details.length < 2 || hasSevereDefect(content)) {
-    const intro = getCosmeticCondition(builder)
-      ? builder.finishSentence(name.fullName)
-      : builder.selectSentence(premium.intros, { condition: selectCondition() });
-    const defects = wordDefects(builder, premium);
-    const facts = [...clauseSentences, ...wordOtherSentences()];
-    return hasSevereDefect(content)
-      ? [[intro, ...defects], facts]
-      : [[intro, ...facts, ...defects]];
-  }
-
-  const clauses = joinClauses(builder, firstGroup);
-  const intro = builder.selectSentence(premium.detailedIntros, { clauses });
-  const condition = builder.fillSentence(premium.conditionSentence, {
-    condition: selectCondition(),
-  });
-  return [
-    [intro, ...clauseSentences.slice(intro.includes(clauses) ? 1 : 0), ...wordOtherSentences()],
-    [condition, ...wordDefects(builder, premium)],
-  ];
+  const { premium, punctuation } = builder.wording;
+  const wordPredicate = (forms: Record<'predicate' | 'working', string>) =>
+    builder.fillTemplate(content.operation ? forms.working : forms.predicate, {
+      condition: condition.phrase,
+    });
+  const item = describeItem(builder, phrases);
+  const fitsOneSentence = condition.isGradeOnly && phrases.length <= 1;
+  const slots = {
+    name: item,
+    noun: name.canFollowArticle ? item : '',
+    bareName: name.fullName,
+    facts: phrases.join(punctuation.listSeparator),
+    condition: condition.isGradeOnly ? condition.phrase : '',
+    summary: condition.isGradeOnly ? describeItem(builder, [...phrases, condition.phrase]) : '',
+    predicate: wordPredicate(premium),
+    Predicate: fitsOneSentence
+      ? ''
+      : builder.capitalizeText(wordPredicate(premium.withPronoun ?? premium)),
+  };
+  const shortIntro = phrases.length === 0 ? builder.selectSentence(premium.intros, slots) : '';
+  return shortIntro || builder.selectSentence(premium.detailedIntros, slots);
 }
 
-/** Full sentences in paragraphs: the item, its condition, then the price. */
+function wordPrice(builder: SentenceBuilder): string {
+  const { offerTerm } = builder.content;
+  const { prices, priceTerms } = builder.wording.premium;
+  const sentence = builder.selectPhrase(prices);
+  return sentence && offerTerm
+    ? builder.fillSentence(priceTerms[offerTerm], { sentence })
+    : builder.finishSentence(sentence);
+}
+
+/** A paragraph of full sentences about the item, then the price with the seller's terms. */
 export function draftPremiumDescription(
   builder: SentenceBuilder,
   details: WordedDetail[],
 ): DraftNode {
-  const itemParagraphs = wordItemParagraphs(
-    builder,
-    details.filter(detail => !detail.isInName),
-  );
-  const price = builder.selectSentence(builder.wording.premium.prices);
-  const { invitation, terms } = wordClosing(builder, builder.voice.premium, 'formal');
+  const { content, priceText, voice, wording } = builder;
+  const otherDetails = details.filter(detail => !detail.isInName);
+  const phrases = otherDetails.map(detail => detail.phrase).filter(Boolean);
+  const condition = wordCondition(builder, wording.premium);
 
-  const paragraphs = [...itemParagraphs, [price, invitation], [terms]];
-  return joinNodes(
-    '\n\n',
-    paragraphs.map(sentences => builder.joinSentences(sentences)),
-  );
+  const itemParagraph = builder.joinSentences([
+    wordIntro(builder, phrases, condition),
+    ...condition.sentences,
+    ...otherDetails
+      .filter(detail => !detail.phrase)
+      .map(({ sentence, rank }) => ({ text: sentence, rank })),
+    wordInvitation(builder, voice.premium),
+  ]);
+  const saleParagraph = builder.joinSentences([
+    wordPrice(builder),
+    wordTerms(builder, [content.deliveryTerm, priceText ? null : content.offerTerm]),
+  ]);
+  return joinNodes('\n\n', [itemParagraph, saleParagraph]);
 }

@@ -35,18 +35,21 @@ export function draftTags(builder: SentenceBuilder, details: WordedDetail[]): st
 
   const tags = [
     namedBy === 'title' ? model : brand,
-    getKeyword('author'),
-    getKeyword('platform'),
+    name.parts.author,
+    name.parts.platform,
     // A bare model number ("501") is not a useful search term.
     /\p{L}{3}/u.test(model) ? model : combineParts({ brand, model }),
     modelAbbreviation,
     type,
     ...getSynonyms(builder),
-    combineParts({ vintage: isVintage ? wording.title.vintage : '', type }),
+    combineParts({
+      vintage: isVintage ? builder.fillTemplate(wording.title.vintage).trim() : '',
+      type,
+    }),
     combineParts({ brand, type }),
     namedBy === 'title' ? brand : combineParts({ brand, model }),
     combineParts({ color: getKeyword('color'), type }),
-    combineParts({ metal: getKeyword('metal'), type }),
+    combineParts({ metal: name.parts.metal, type }),
     combineParts({ material: getKeyword('material').replace(/^100 ?% /, ''), type }),
   ];
   return (

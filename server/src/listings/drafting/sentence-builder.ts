@@ -65,11 +65,15 @@ export class SentenceBuilder {
     return renderTemplate(template, { ...this.commonSlots, ...slots }, name.noun, wording.grammar);
   }
 
+  selectOption<Option>(options: Option[]): Option | undefined {
+    return this.selector.selectOption(options);
+  }
+
   /** Returns '' when every alternative needs a slot that has no value. */
   selectPhrase(alternatives: Alternatives, slots: Slots = {}): string {
     const allSlots = { ...this.commonSlots, ...slots };
     const usableTemplates = alternatives.filter(template => hasAllSlots(template, allSlots));
-    return this.fillTemplate(this.selector.selectOption(usableTemplates), slots);
+    return this.fillTemplate(this.selectOption(usableTemplates) ?? '', slots);
   }
 
   selectSentence(alternatives: Alternatives, slots: Slots = {}): string {
@@ -104,16 +108,12 @@ export class SentenceBuilder {
   }
 
   private getUsageSlots(): Slots {
-    const { usage, flaws, damage, details } = this.content;
-    if (usage === 'displayed') {
-      return {};
-    }
-    const { used, unused } = this.wording.usages[usage];
-    // A flaw, or knowing that it works, suggests that even a new item has been tried.
-    const mayHaveBeenUsed = flaws || damage || details.some(({ factKey }) => factKey === 'working');
+    const { usage, flaws, damage, fault, operation } = this.content;
+    // A defect suggests that even a new item has been tried.
+    const isUnused = usage !== 'displayed' && !flaws && !damage && !fault;
     return {
-      used: this.fillTemplate(used),
-      unused: mayHaveBeenUsed ? '' : this.fillTemplate(unused),
+      unused: isUnused ? this.fillTemplate(this.wording.unused[usage]) : '',
+      works: this.fillTemplate(this.wording.operations?.[operation ?? 'works'] ?? ''),
     };
   }
 }

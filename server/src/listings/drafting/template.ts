@@ -2,10 +2,7 @@ import type { TypeNoun } from '../../catalog/catalog-rows';
 import type { Grammar, Template } from '../wording/wording';
 
 export type Slots = Record<string, string | undefined>;
-export type NounForm = Pick<TypeNoun, 'gender' | 'isPlural'>;
-
-/** The dictionary form of an adjective, for values that follow a label. */
-export const BASE_FORM: NounForm = { gender: 'm', isPlural: false };
+type NounForm = Pick<TypeNoun, 'gender' | 'isPlural'>;
 
 const SLOT = /\{(\w+)\}/g;
 const FORMS = /\[([^\]]*)\]/g;
@@ -37,4 +34,9 @@ export function renderTemplate(
       return forms[getFormIndex(noun, forms.length, agreement)] ?? '';
     })
     .replace(SLOT, (_, slotName: string) => slots[slotName] ?? '');
+}
+
+/** The form that an adjective takes away from its noun, such as after a label. */
+export function renderBaseForm(template: Template, { baseFormIndex = 0 }: Grammar): string {
+  return template.replace(FORMS, (_, formList: string) => formList.split('|')[baseFormIndex] ?? '');
 }

@@ -18,9 +18,9 @@ export class VariantSelector {
     this.remainingDigits = Math.abs(variant);
   }
 
-  selectOption(options: string[]): string {
+  selectOption<Option>(options: Option[]): Option | undefined {
     if (options.length === 0) {
-      return '';
+      return undefined;
     }
     this.digitSum += this.remainingDigits % options.length;
     this.remainingDigits = Math.floor(this.remainingDigits / options.length);
@@ -28,6 +28,6 @@ export class VariantSelector {
       .update(this.seed + options.join())
       .digest()
       .readUInt32BE();
-    return options[(offset + this.digitSum) % options.length] ?? '';
+    return options[(offset + this.digitSum) % options.length];
   }
 }

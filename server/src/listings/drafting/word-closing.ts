@@ -1,26 +1,24 @@
+import type { Term } from '../content/listing-content';
 import { type DraftNode, RANKS } from '../draft';
 import type { Alternatives } from '../wording/wording';
 import type { SentenceBuilder } from './sentence-builder';
 
-/** The marketplace's invitation to reply, then the seller's own terms. */
-export function wordClosing(
-  builder: SentenceBuilder,
-  invitations: Alternatives,
-  register: 'brief' | 'formal',
-): { invitation: DraftNode; terms: DraftNode } {
+/** The marketplace's invitation to reply. */
+export function wordInvitation(builder: SentenceBuilder, invitations: Alternatives): DraftNode {
   const { content, wording } = builder;
-  const invitationSentences = [
+  const sentences = [
     builder.selectSentence(invitations, { topic: wording.topics[content.topic] }),
     content.invitesFollowers ? builder.fillSentence(wording.followInvitation) : '',
   ];
-  const termSentences = [
-    ...content.terms.map(term => builder.fillSentence(wording.terms[term][register])),
+  return builder.joinSentences(sentences.map(text => ({ text, rank: RANKS.closing })));
+}
+
+/** `terms`, then the seller's note. */
+export function wordTerms(builder: SentenceBuilder, terms: (Term | null)[]): DraftNode {
+  const { content, wording } = builder;
+  const sentences = [
+    ...terms.map(term => (term ? builder.fillSentence(wording.terms[term]) : '')),
     builder.finishSentence(content.note),
   ];
-  return {
-    invitation: builder.joinSentences(
-      invitationSentences.map(text => ({ text, rank: RANKS.closing })),
-    ),
-    terms: builder.joinSentences(termSentences.map(text => ({ text, rank: RANKS.terms }))),
-  };
+  return builder.joinSentences(sentences.map(text => ({ text, rank: RANKS.terms })));
 }

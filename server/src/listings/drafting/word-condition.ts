@@ -1,58 +1,108 @@
+import type { Condition } from '@tagworth/contract';
 import type { ListingContent } from '../content/listing-content';
 import { mentionsPhrase } from '../text-matching';
-import type { Alternatives, Template, Wording, WornCondition } from '../wording/wording';
+import type { ConditionWording, TextRule } from '../wording/wording';
+import { lowercaseFirstLetter } from './letter-case';
 import type { SentenceBuilder } from './sentence-builder';
 
-/** "Good condition" would mislead for a faulty item, so its grade is stated as cosmetic. Otherwise ''. */
-export function getCosmeticCondition({ content, wording }: SentenceBuilder): Template {
-  const { fault, condition } = content;
-  if (!fault || condition === 'fair' || condition === 'poor') {
-    return '';
-  }
-  return wording.cosmeticConditions[condition === 'good' ? 'good' : 'like_new'];
+export interface WordedCondition {
+  /** The grade, with the defects that fit in the same sentence. */
+  phrase: string;
+  isGradeOnly: boolean;
+  /** The other defects. */
+  sentences: string[];
 }
 
-/** A fair or poor item with no flaw on record must still not read as merely used. Otherwise ''. */
-export function getWearNote(
-  { condition, fault, damage, flaws }: ListingContent,
-  wear: Record<WornCondition, Template>,
-): Template {
-  const isWorn = condition === 'fair' || condition === 'poor';
-  return isWorn && !fault && !damage && !flaws ? wear[condition] : '';
-}
-
-/** The damage seen in the photo, unless the seller's own words already name it. */
-export function findUnstatedDamage({
-  content,
-  wording,
-}: SentenceBuilder): Wording['damages']['wear'] | undefined {
-  const damage = content.damage ? wording.damages[content.damage] : undefined;
-  return damage && !mentionsPhrase(content.flaws, damage.name) ? damage : undefined;
-}
-
-/** "Scuff on the left toe" stands alone. "zipper" needs an introduction, and keeps its lower case. */
-export function isSentence(flaws: string): boolean {
-  return /^\p{Lu}\S* /u.test(flaws);
-}
-
-/** Every known defect, as required sentences. */
-export function wordDefects(
-  builder: SentenceBuilder,
-  styleWording: { wear: Record<WornCondition, Template>; flaws: Alternatives },
-): string[] {
-  const { content, wording } = builder;
-  return [
-    builder.fillSentence(content.fault ? wording.faults[content.fault].sentence : ''),
-    builder.fillSentence(findUnstatedDamage(builder)?.sentence ?? ''),
-    isSentence(content.flaws)
-      ? builder.finishSentence(content.flaws)
-      : builder.selectSentence(styleWording.flaws, { flaws: content.flaws }),
-    builder.fillSentence(getWearNote(content, styleWording.wear)),
-    builder.fillSentence(getCosmeticCondition(builder)),
-  ].filter(Boolean);
+function isWorn({ condition }: ListingContent): boolean {
+  return condition === 'fair' || condition === 'poor';
 }
 
 /** Several marketplaces have no grade below fair, so the first line must carry the defects. */
 export function hasSevereDefect({ condition, fault }: ListingContent): boolean {
   return condition === 'poor' || fault !== null;
+}
+
+/** A fair or poor item with no flaw on record must still not read as merely used. */
+export function hasUnexplainedWear(content: ListingContent): boolean {
+  return isWorn(content) && !content.fault && !content.damage && !content.flaws;
+}
+
+/** A fossil or a painting is never "like new". */
+export function selectByGrade<Value>(
+  { condition, type }: ListingContent,
+  values: Record<Condition, Value> & { excellent?: Value },
+): Value {
+  const isExcellent = condition === 'like_new' && type.category === 'collectibles_art';
+  return (isExcellent ? values.excellent : undefined) ?? values[condition];
+}
+
+/** "Good condition" would mislead for a faulty item, so its grade is stated as cosmetic. */
+export function wordGrade(
+  builder: SentenceBuilder,
+  conditions: ConditionWording['conditions'],
+): string {
+  const { content, wording } = builder;
+  return content.fault && !isWorn(content)
+    ? builder.fillTemplate(
+        wording.cosmeticConditions[content.condition === 'good' ? 'good' : 'like_new'],
+      )
+    : builder.selectPhrase(selectByGrade(content, conditions));
+}
+
+/** The damage seen in the photo. Empty when there is none, or the seller's own words name it. */
+export function wordDamage({ content, wording }: SentenceBuilder): {
+  name: string;
+  phrase: string;
+} {
+  const [name, phrase] = content.damage ? wording.damages[content.damage] : ['', ''];
+  // "Shelf wear" covers "visible wear".
+  const keyword = content.damage === 'wear' ? name.replace(/.* (?=\S{4})/, '') : name;
+  return mentionsPhrase(content.flaws, keyword) ? { name: '', phrase: '' } : { name, phrase };
+}
+
+function wordFault(builder: SentenceBuilder): string {
+  const { content, wording } = builder;
+  return content.fault ? builder.fillSentence(wording.faults[content.fault].sentence) : '';
+}
+
+/** Returns '' when no rule matches the seller's flaws. */
+function applyFlawRules(builder: SentenceBuilder, rules: TextRule[] = []): string {
+  const { content, language, wording } = builder;
+  const [, template = ''] = rules.find(([pattern]) => pattern.test(content.flaws)) ?? [];
+  const flaws = lowercaseFirstLetter(content.flaws, language, wording.grammar);
+  return builder.fillTemplate(template, { flaws });
+}
+
+function wordFlawSentence(builder: SentenceBuilder): string {
+  const { content, wording } = builder;
+  // A single word, such as "zipper", is not recognizable as a flaw without the label.
+  const isSingleWord = /^(\p{Script=Latin}+|\S{1,3})$/u.test(content.flaws);
+  return builder.finishSentence(
+    isSingleWord ? builder.labelValue(wording.labels.flaws, content.flaws) : content.flaws,
+  );
+}
+
+export function wordCondition(builder: SentenceBuilder, style: ConditionWording): WordedCondition {
+  const { content } = builder;
+  const { grammar, punctuation } = builder.wording;
+  const grade = wordGrade(builder, style.conditions);
+  const damage = wordDamage(builder).phrase;
+  const flawPhrase = applyFlawRules(builder, grammar.flawPhraseRules);
+  const flawClause = flawPhrase || damage ? '' : applyFlawRules(builder, grammar.flawClauseRules);
+  const defects = [damage, flawPhrase].filter(Boolean).join(punctuation.conjunction);
+
+  let phrase = defects ? builder.fillTemplate(style.defects, { condition: grade, defects }) : grade;
+  if (flawClause) {
+    const separatorIndex = isWorn(content) ? 1 : 0;
+    phrase +=
+      (punctuation.flawSeparators?.[separatorIndex] ?? punctuation.listSeparator) + flawClause;
+  }
+  if (hasUnexplainedWear(content)) {
+    phrase = builder.fillTemplate(style.seePhotos, { condition: grade });
+  }
+  return {
+    phrase,
+    isGradeOnly: phrase === grade && !content.operation,
+    sentences: [flawPhrase || flawClause ? '' : wordFlawSentence(builder), wordFault(builder)],
+  };
 }

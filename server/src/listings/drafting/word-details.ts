@@ -1,54 +1,55 @@
 import type { FactKey } from '@tagworth/contract';
 import type { Detail, TextDetailKind } from '../content/listing-content';
-import { type OptionalPhrase, RANKS } from '../draft';
+import { RANKS } from '../draft';
 import { containsWords } from '../text-matching';
-import type { Alternatives, DetailWording } from '../wording/wording';
+import type { DetailWording } from '../wording/wording';
 import { lowercaseFirstLetter } from './letter-case';
 import type { SentenceBuilder } from './sentence-builder';
-import { BASE_FORM, renderTemplate } from './template';
+import { renderBaseForm } from './template';
 
-/** One fact in every form that a style can use. A form that would not read correctly is empty. */
-export interface WordedDetail {
+interface DetailForms {
+  label: string;
+  value: string;
+  /** For a title. Empty when the value would not read correctly there. */
+  keyword: string;
+  /** Follows the item's name. Empty when the value would not read correctly there. */
+  phrase: string;
+  /** States the fact by itself. */
+  sentence: string;
+}
+
+/** One fact in every form that a style can use. */
+export interface WordedDetail extends DetailForms {
   factKey: FactKey;
   rank: number;
   /** The item's name already states it. */
   isInName: boolean;
-  label: string;
-  value: string;
-  /** The value as it reads inside a sentence. */
-  inlineValue: string;
-  /** For a title. */
-  keyword: string;
-  brief: string;
-  clause: string;
-  /** Never empty: the fallback for the other forms. */
-  sentence: string;
 }
 
 type TextDetail = Extract<Detail, { source: 'text' }>;
-type Forms = Omit<WordedDetail, 'factKey' | 'rank' | 'isInName'>;
 
-const COMMON_NOUN_KINDS: TextDetailKind[] = ['color', 'material', 'medium', 'included', 'edition'];
+const COMMON_NOUN_FACTS: FactKey[] = ['color', 'material', 'measurements', 'included', 'edition'];
 /** Facts that a name can contain. A size is not one: "Air Jordan 11" is not a size 11. */
 const NAMEABLE_FACTS: FactKey[] = ['color', 'material', 'storage', 'edition', 'year'];
 const MEASUREMENT =
   /\d ?(["”″']|(?:[mc]?[ml]|oz|in|inch|inches|ft|lbs?|kg|g|qt|zoll|person)\b|インチ|인치|英寸)/i;
 const MAX_KEYWORD_LENGTH = 26;
 
+/** `inlineValue` is the value as it reads inside a sentence, or '' when it must follow its label. */
 function createForms(
   builder: SentenceBuilder,
-  { label, brief = '', clause = '' }: DetailWording,
+  { label, phrase = '', sentence = phrase }: DetailWording,
   value: string,
   inlineValue: string,
-): Forms {
+): DetailForms {
+  const fillTemplate = (template: string) =>
+    inlineValue && builder.fillTemplate(template, { value: inlineValue });
   return {
     label,
     value,
-    inlineValue,
     keyword: inlineValue,
-    brief: inlineValue && builder.fillTemplate(brief, { value: inlineValue }),
-    clause: inlineValue && builder.fillTemplate(clause, { value: inlineValue }),
-    sentence: builder.finishSentence(builder.labelValue(label, value)),
+    phrase: fillTemplate(phrase),
+    sentence: builder.finishSentence(fillTemplate(sentence) || builder.labelValue(label, value)),
   };
 }
 
@@ -58,87 +59,89 @@ function removeLeadingLabel(text: string, label: string): string {
   return (hasLabel && /^[ :：]+(.+)/.exec(text.slice(label.length))?.[1]) || text;
 }
 
-function getKeyword(detail: TextDetail, forms: Forms, builder: SentenceBuilder): string {
-  const { value, inlineValue, brief } = forms;
-  switch (detail.kind) {
+/** Whether the value says what it is, and so needs no wording around it. */
+function isSelfDescribing(kind: TextDetailKind, value: string, label: string): boolean {
+  switch (kind) {
+    case 'measurements':
+    case 'dimensions':
+      return /^\p{L}{3}/u.test(value);
+    case 'objectSize':
+      return MEASUREMENT.test(value);
+    case 'edition':
+      return /\S \S*(?<!ary|'s)$/.test(value);
+    case 'material':
+      return /[%,]/.test(value);
+    default:
+      return label.split(' ').some(word => word.length > 3 && containsWords(value, word));
+  }
+}
+
+function getKeyword(builder: SentenceBuilder, kind: TextDetailKind, forms: DetailForms): string {
+  const { value, keyword, phrase } = forms;
+  switch (kind) {
     case 'size':
     case 'shoeSize':
-      return brief;
     case 'objectSize':
+    case 'frameSize':
+    case 'edition':
+      return phrase;
     case 'caseSize':
     case 'screenSize':
-      return MEASUREMENT.test(value) ? inlineValue : brief;
-    case 'frameSize':
-      return (
-        inlineValue && builder.fillTemplate(builder.wording.details.size.brief ?? '', { value })
-      );
-    case 'year':
-      return /^\d{2,4}s$/.test(value) ? value : inlineValue;
+      return MEASUREMENT.test(value) ? keyword : phrase;
+    case 'measurements':
+    case 'dimensions':
+      return /^\d/.test(value) ? keyword : '';
+    case 'material':
+      return (builder.wording.grammar.modifierPattern ?? /^[^,]+$/).test(value) ? keyword : '';
     default:
-      return inlineValue;
+      return keyword;
   }
 }
 
-function createTextForms(builder: SentenceBuilder, detail: TextDetail): Forms {
-  const { language, wording, content } = builder;
-  const detailWording = wording.details[detail.kind] ?? wording.details.size;
-  const value = removeLeadingLabel(detail.text, detailWording.label);
-  // "One size", "54cm frame" and "First edition" need no label.
-  const containsLabel = detailWording.label
-    .split(' ')
-    .some(word => word.length > 3 && containsWords(value, word));
-  const isName = detail.startsWithBrand || /^\S+ \p{Lu}\p{Ll}/u.test(value);
-  const isCommonNoun = (containsLabel || COMMON_NOUN_KINDS.includes(detail.kind)) && !isName;
-  const casedValue = isCommonNoun ? lowercaseFirstLetter(value, language, wording.grammar) : value;
-  const inlineValue = detail.isPhrase ? casedValue : '';
-  const forms = createForms(builder, detailWording, value, inlineValue);
+function createTextForms(builder: SentenceBuilder, detail: TextDetail): DetailForms {
+  const { language, wording } = builder;
+  const { details, grammar, labels } = wording;
+  const detailWording =
+    details[detail.kind] ?? (detail.kind === 'decade' ? details.year : details.size);
+  const { label } = detailWording;
+  const value = removeLeadingLabel(detail.text, label);
 
-  if (containsLabel) {
+  if (detail.kind === 'included' && grammar.statementPattern.test(value)) {
     const sentence = builder.finishSentence(value);
-    const brief = detail.kind === 'included' ? '' : inlineValue;
-    return { ...forms, inlineValue: '', keyword: inlineValue, brief, clause: '', sentence };
+    return { label: labels.note, value, keyword: '', phrase: '', sentence };
   }
-  if (detail.kind === 'edition') {
-    // "2nd" and "Deluxe" need the word "edition". "UK pressing" does not.
-    const brief = /^(\S+|.*(ary|'s|’s))$/.test(value) ? forms.brief : inlineValue;
-    return {
-      ...forms,
-      keyword: brief,
-      brief,
-      sentence: builder.finishSentence(brief) || forms.sentence,
-    };
-  }
-  // Beside a metal, the material is a stone or a trim, not what the item is made of.
-  const isPartMaterial =
-    detail.kind === 'material' &&
-    (wording.grammar.partPattern?.test(value) ||
-      content.details.some(({ source }) => source === 'metal'));
-  const keyword = getKeyword(detail, forms, builder);
-  return {
-    ...forms,
-    keyword,
-    brief: detail.kind === 'objectSize' ? keyword : forms.brief,
-    clause: isPartMaterial ? '' : forms.clause,
-  };
+  const describesItself = isSelfDescribing(detail.kind, value, label);
+  const isName = detail.startsWithBrand || /^\S+ \p{Lu}\p{Ll}/u.test(value);
+  const isCommonNoun = (describesItself || COMMON_NOUN_FACTS.includes(detail.factKey)) && !isName;
+  const inlineValue = isCommonNoun ? lowercaseFirstLetter(value, language, grammar) : value;
+  const forms = createForms(
+    builder,
+    describesItself ? { label, phrase: '{value}' } : detailWording,
+    value,
+    detail.isPhrase ? inlineValue : '',
+  );
+  return { ...forms, keyword: getKeyword(builder, detail.kind, forms) };
 }
 
-function createDetailForms(builder: SentenceBuilder, detail: Detail): Forms {
-  const { colors, details, grammar, labels, metals, statuses } = builder.wording;
+function createDetailForms(builder: SentenceBuilder, detail: Detail): DetailForms {
+  const { colors, details, grammar, statuses } = builder.wording;
   switch (detail.source) {
     case 'text':
       return createTextForms(builder, detail);
     case 'color': {
-      const value = renderTemplate(colors[detail.color], {}, BASE_FORM, grammar);
-      const adjective = detail.isPhrase ? builder.fillTemplate(colors[detail.color]) : '';
-      return createForms(builder, details.color, value, adjective);
+      const value = renderBaseForm(colors[detail.color], grammar);
+      const forms = createForms(builder, details.color, value, detail.isPhrase ? value : '');
+      const agreesInTitle = detail.isPhrase && grammar.baseFormIndex === undefined;
+      return agreesInTitle
+        ? { ...forms, keyword: builder.fillTemplate(colors[detail.color]) }
+        : forms;
     }
     case 'metal':
-      return createForms(builder, details.metal, metals[detail.metal], metals[detail.metal]);
+      return createForms(builder, details.metal ?? { label: '' }, builder.name.parts.metal, '');
     case 'status': {
-      const status = statuses[detail.status] ?? statuses.works;
-      const value = builder.fillTemplate(status.value);
-      const forms = createForms(builder, { label: labels.condition, ...status }, value, value);
-      return { ...forms, keyword: forms.brief };
+      const status = statuses[detail.status];
+      const forms = createForms(builder, status, status.value, status.value);
+      return { ...forms, keyword: forms.phrase };
     }
   }
 }
@@ -148,11 +151,13 @@ export function wordDetails(builder: SentenceBuilder): WordedDetail[] {
   return builder.content.details.map((detail, index) => {
     const { factKey } = detail;
     const forms = createDetailForms(builder, detail);
+    const fitsTitle =
+      builder.format.titleFacts.includes(factKey) && forms.keyword.length <= MAX_KEYWORD_LENGTH;
     return {
       ...forms,
       factKey,
       rank: detail.isEssential ? RANKS.essentialFact : RANKS.fact + index,
-      keyword: forms.keyword.length <= MAX_KEYWORD_LENGTH ? forms.keyword : '',
+      keyword: fitsTitle ? forms.keyword : '',
       isInName:
         factKeys.includes(factKey) ||
         (NAMEABLE_FACTS.includes(factKey) && containsWords(fullName, forms.value)),
@@ -160,21 +165,14 @@ export function wordDetails(builder: SentenceBuilder): WordedDetail[] {
   });
 }
 
-/** Whether an `included` fact is a statement ("No charger"), which needs no label. */
-export function isStatement({ wording }: SentenceBuilder, detail: WordedDetail): boolean {
-  return detail.factKey === 'included' && wording.grammar.statementPattern.test(detail.value);
-}
-
-/** For a detail that has no inline form. `includedTemplates` word a list of accessories. */
-export function wordDetailSentence(
-  builder: SentenceBuilder,
-  detail: WordedDetail,
-  includedTemplates: Alternatives,
-): OptionalPhrase {
-  const { factKey, value, inlineValue, sentence, rank } = detail;
-  if (isStatement(builder, detail)) {
-    return { text: builder.finishSentence(value), rank };
+/** "Nike sneakers in leather, size 10, with original box". */
+export function describeItem({ name, wording }: SentenceBuilder, phrases: string[]): string {
+  const { grammar, punctuation } = wording;
+  let text = name.fullName;
+  let needsComma = false;
+  for (const phrase of phrases) {
+    needsComma ||= !grammar.prepositionPattern?.test(phrase);
+    text += (needsComma ? punctuation.listSeparator : ' ') + phrase;
   }
-  const templates = factKey === 'included' ? includedTemplates : [];
-  return { text: builder.selectSentence(templates, { value: inlineValue }) || sentence, rank };
+  return text;
 }

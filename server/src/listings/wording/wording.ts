@@ -3,6 +3,8 @@ import type {
   Damage,
   Fault,
   Metal,
+  OfferTerm,
+  Operation,
   Status,
   Term,
   TextDetailKind,
@@ -12,30 +14,41 @@ import type {
 
 /**
  * Text with two kinds of markup:
- * - `{slot}` inserts a value. A template whose slot has no value is never selected.
+ * - `{slot}` inserts a value. An alternative whose slot has no value is never selected.
  * - `[a|b]` selects the form that agrees with the item's noun. Two forms are singular and plural;
  *   four follow the language's `agreement`.
  */
 export type Template = string;
 
-/** Interchangeable templates. `variant` selects one. */
+/** Interchangeable templates. The request's `variant` selects one. */
 export type Alternatives = Template[];
+
+/** The template applies to text that matches the pattern. The first matching rule is used. */
+export type TextRule = [pattern: RegExp, template: Template];
 
 export type NamePart =
   'set' | 'vintage' | 'brand' | 'model' | 'color' | 'metal' | 'material' | 'type';
-export type WornCondition = Extract<Condition, 'fair' | 'poor'>;
 
 export interface Grammar {
   /** `romance`: masculine, feminine, then their plurals. `three_genders`: masculine, feminine, neuter, plural. */
   agreement?: 'romance' | 'three_genders';
+  /** Index of the form that an adjective takes away from its noun, where that is not the masculine. */
+  baseFormIndex?: number;
   /** Matches the type names and seller's phrases that keep their capital inside a sentence. */
   properNounPattern?: RegExp;
+  /** Matches the phrases that follow the item's name without a comma: "with original box". */
+  prepositionPattern?: RegExp;
   /** Matches an `included` fact that is a statement ("no charger") instead of a list of things. */
   statementPattern: RegExp;
-  /** Matches a `material` fact that names a part ("oak legs"), which "made of" cannot precede. */
-  partPattern?: RegExp;
+  /** Matches a typed color or material that can stand before the noun: "olive green", "wool". */
+  modifierPattern?: RegExp;
+  /** Turn `{flaws}` into a noun phrase for a style's `defects`, or into a clause after the condition. */
+  flawPhraseRules?: TextRule[];
+  flawClauseRules?: TextRule[];
   pluralizeNoun?: (noun: string) => string;
   toTitleCase?: (text: string) => string;
+  /** Corrects the word order of a size's phrase. */
+  reorderSize?: (phrase: string) => string;
   /** Replacements for catalog names that sellers do not use, by type ID. */
   typeNames?: Record<string, string>;
   /** By currency, where sellers write `{amount}` differently from `Intl.NumberFormat`. */
@@ -46,8 +59,10 @@ export interface Punctuation {
   sentenceEnd: string;
   sentenceSeparator: string;
   listSeparator: string;
-  lastClauseSeparator: string;
   labelSeparator: string;
+  conjunction: string;
+  /** Before a flaw's clause: after a good grade, and after a fair or poor one. Default to `listSeparator`. */
+  flawSeparators?: [contrast: string, addition: string];
   /** Replaces the marketplace's title separators. */
   titleSeparators?: [afterName: string, betweenFacts: string];
 }
@@ -59,37 +74,40 @@ export const LATIN_PUNCTUATION = {
   labelSeparator: ': ',
 };
 
-/** One form per style. A missing form falls back to "label: value". */
 export interface DetailWording {
-  /** SEO. */
   label: string;
-  /** Fast Sale: an entry in the list that follows the name. Takes `{value}`. */
-  brief?: Template;
-  /** Premium: a clause of `premium.clauseSentence`. Takes `{value}`. */
-  clause?: Template;
+  /** Follows the item's name, and takes `{value}`. Without it, the fact is stated as "label: value". */
+  phrase?: Template;
+  /** For a Fast Sale description, where the capitalized `phrase` is not a sentence. */
+  sentence?: Template;
 }
 
-export interface StatusWording extends Required<Omit<DetailWording, 'label'>> {
-  /** A working status has none: its value is added to the condition's line. */
-  label?: string;
-  value: Template;
+/** How one style states the condition. Each template extends `{condition}`. */
+export interface ConditionWording {
+  /** `excellent` replaces `like_new` for art and collectibles. */
+  conditions: Record<Condition, Alternatives> & { excellent?: Alternatives };
+  /** Takes `{defects}`, a list of noun phrases. */
+  defects: Template;
+  /** For a fair or poor item with no flaw on record, which must not read as merely used. */
+  seePhotos: Template;
+  working: Template;
 }
 
 /** The sentences that end a listing on one marketplace, by style. */
 export interface Voice {
   fastSale: Alternatives;
   seo: Alternatives;
-  /** Takes `{topic}`. */
+  /** Take `{topic}`. */
   premium: Alternatives;
 }
 
 /**
  * Every word that listings use in one language. Sentences omit their final period.
  *
- * Slots available to all sentences:
+ * Slots available to all templates:
  * - `{name}`: the item's name. `{noun}`: the same, only when it can follow an article.
  * - `{price}`: the price of the whole quantity. `{amount}`: the same, only for a single item.
- * - `{used}`, `{unused}`: the words of `usages`, only when they are true of the item.
+ * - `{unused}`: a word of `unused`, only when it is true of the item. `{works}`: a verb of `operations`.
  */
 export interface Wording {
   grammar: Grammar;
@@ -100,9 +118,8 @@ export interface Wording {
     colored: Template;
     quoted: Template;
     authored: Template;
+    authoredBeforeVowel?: Template;
     forPlatform: Template;
-    /** Joins `{name}`, a title with its author, and `{product}`, the brand and type. */
-    titled: Template;
     set: Template;
     setPrice: Template;
     /** Replaces `setPrice` for a set of two. */
@@ -110,72 +127,56 @@ export interface Wording {
   };
   title: {
     set: Template;
-    vintage: string;
+    /** Can take `{year}`. */
+    vintage: Template;
     author: Template;
-    conditions: Record<Condition, Template>;
-    /** For titles that may not say "like new". */
-    excellent: Template;
+    conditions: Record<Condition, Template> & { excellent?: Template };
   };
   labels: Record<
-    | 'brand'
-    | 'model'
-    | 'title'
-    | 'type'
-    | 'format'
-    | 'quantity'
-    | 'releaseYear'
-    | 'condition'
-    | 'flaws',
+    'brand' | 'model' | 'type' | 'releaseYear' | 'condition' | 'flaws' | 'note' | 'price',
     string
   >;
-  /** `shoeSize` defaults to `size`. */
-  details: Record<Exclude<TextDetailKind, 'shoeSize'>, DetailWording> & {
-    shoeSize?: DetailWording;
-  };
-  /** `runs` and `plays` default to `works`. */
-  statuses: Record<Exclude<Status, 'runs' | 'plays'>, StatusWording> &
-    Partial<Record<Status, StatusWording>>;
+  /** `shoeSize` defaults to `size`, and `decade` to `year`. */
+  details: Record<Exclude<TextDetailKind, 'shoeSize' | 'decade'>, DetailWording> &
+    Partial<Record<TextDetailKind | 'metal', DetailWording>>;
+  statuses: Record<Status, DetailWording & { value: string }>;
   colors: Record<Color, Template>;
-  metals: Record<Metal, string>;
-  usages: Record<Exclude<Usage, 'displayed'>, { used: Template; unused: Template }>;
-  damages: Record<Damage, { name: string; sentence: Template }>;
+  /** As a part of the item's name. */
+  metals: Record<Metal, Template>;
+  unused: Record<Exclude<Usage, 'displayed'>, Template>;
+  operations?: Record<Operation, Template>;
+  /** `name` follows a label; `phrase` goes into a style's `defects`. */
+  damages: Record<Damage, [name: string, phrase: string]>;
   faults: Record<Fault, { title: Template; sentence: Template }>;
   /** Replace the condition when the grade is good or better but the item is faulty. */
   cosmeticConditions: Record<'like_new' | 'good', Template>;
   topics: Record<Topic, string>;
-  terms: Record<Term, { brief: Template; formal: Template }>;
+  terms: Record<Term, Template>;
   followInvitation: Template;
-  fastSale: {
+  fastSale: ConditionWording & {
     leads: Alternatives;
     leadsWithoutPrice: Alternatives;
-    /** The item's name with its condition. */
-    summaries: Record<Condition, Alternatives>;
-    /** Stated when a fair or poor item has no flaw on record. */
-    wear: Record<WornCondition, Template>;
-    flaws: Alternatives;
-    included: Alternatives;
   };
-  seo: {
+  seo: Omit<ConditionWording, 'defects'> & {
     intros: Alternatives;
-    /** Replace `intros` for a new item. */
-    newIntros?: Alternatives;
-    conditions: Record<Condition, Alternatives>;
-    wear: Record<WornCondition, Template>;
-    priceLabels: Alternatives;
+    /** Replace `intros` for an item that has been used. */
+    usedIntros?: Alternatives;
   };
-  premium: {
-    /** For an item with few facts. Take `{condition}`. */
+  premium: ConditionWording & {
+    /** What is said of an item in `{condition}`. `working` replaces it for an item that works. */
+    predicate: Template;
+    /** The two as whole sentences, where the pronoun contracts with the verb. */
+    withPronoun?: Record<'predicate' | 'working', Template>;
+    /**
+     * Take `{predicate}`, or `{Predicate}` to start a sentence with it. `{condition}`, and `{summary}`
+     * for the name with it, are available when there is no more than the grade to state.
+     */
     intros: Alternatives;
-    /** For an item with more facts. One that takes `{clauses}` replaces the first `clauseSentence`. */
+    /** For an item with facts. `{name}` and `{noun}` then include them; `{bareName}` and `{facts}` are the two parts. */
     detailedIntros: Alternatives;
-    conditionSentence: Template;
-    conditions: Record<Condition, Alternatives>;
-    /** Takes `{clauses}`. */
-    clauseSentence: Template;
-    wear: Record<WornCondition, Template>;
-    flaws: Alternatives;
-    included: Alternatives;
     prices: Alternatives;
+    /** Extend `{sentence}`, the price. */
+    priceTerms: Record<OfferTerm, Template>;
   };
   voices: Record<Marketplace, Voice>;
 }
