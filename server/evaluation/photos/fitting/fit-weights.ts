@@ -3,17 +3,17 @@ import { computeDotProduct, computeSoftmax, sumBy } from '../../../src/identific
 import { addScaledVector, invertMatrix } from './invert-matrix';
 
 const MAX_ITERATION_COUNT = 40;
-const CONVERGED_STEP = 0.01;
+const CONVERGED_STEP = 0.02;
 /** Caps each Newton step, in prior deviations, so that it cannot overshoot far from the optimum. */
 const MAX_STEP = 0.7;
-const NEGLIGIBLE_PROBABILITY = 1e-4;
+const NEGLIGIBLE_PROBABILITY = 1e-3;
 
 /** For each feature, the weight expected before seeing any photo, and its standard deviation. */
 export type WeightPriors = Record<string, [mean: number, deviation: number]>;
 
 /** The options of one decision. Several can be correct. */
 export type Choice = { features: Features; isCorrect: boolean }[];
-type DenseChoice = { vector: Float64Array; isCorrect: boolean }[];
+type DenseChoice = { vector: number[]; isCorrect: boolean }[];
 
 /** Adds the "none of these" option, which is correct when no other is. */
 export function addEmptyOption(choice: Choice): Choice {
@@ -27,7 +27,7 @@ export function fitWeights(choices: Choice[], priors: WeightPriors): Weights {
   const deviations = names.map(name => priors[name]![1]);
   const denseChoices = choices.map(choice =>
     choice.map(({ features, isCorrect }) => ({
-      vector: new Float64Array(names.map(name => Number(features[name] ?? 0))),
+      vector: names.map(name => Number(features[name] ?? 0)),
       isCorrect,
     })),
   );

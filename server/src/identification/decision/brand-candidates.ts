@@ -1,8 +1,8 @@
-import type { CatalogBrand, CatalogType } from '../../catalog/catalog-entries';
-import { tokenizeText } from '../../catalog/normalize-text';
+import type { CatalogBrand, CatalogModel, CatalogType } from '../../catalog/catalog-entries';
+import { createNameKey, tokenizeText } from '../../catalog/normalize-text';
 import { groupBy } from '../../market/group-by';
 import type { PhotoEvidence } from '../evidence/evidence-collector';
-import { findCompanyName, isRatingPlate } from '../evidence/label-fields';
+import { findCompanyName, isCareLabel, isRatingPlate } from '../evidence/label-fields';
 import type { PrintedName } from '../evidence/printed-names';
 import { convertToTitleCase, ORDINARY_WORDS } from '../evidence/vocabulary';
 import { findMaxBy } from '../math';
@@ -12,89 +12,106 @@ import { hasTitle, type TypeRanking } from './choose-type';
 import { describeMatch, measureTypeFit } from './describe-match';
 
 /** A line with a catalog name of this reliability is not proposed as an unknown brand too. */
-const KNOWN_NAME_RELIABILITY = 0.5;
+const KNOWN_NAME_RELIABILITY = 0.35;
+/** An unknown name cannot be spell-checked, so it must be read clearly. */
+const MIN_UNKNOWN_NAME_CONFIDENCE = 0.9;
+/** On these goods a lone word is the maker's logo. On a T-shirt or a poster it is decoration. */
+const LOGO_CATEGORIES = ['electronics', 'tools_appliances', 'watches_jewelry', 'music_instruments'];
 
 /** Lists the names that may be the item's brand. Each value is a brand's name as it is shown. */
 export function listBrandCandidates(
   evidence: PhotoEvidence,
   types: TypeRanking,
 ): Candidate<string>[] {
-  const impliedBrands = evidence.models
-    .filter(model => model.value.flags.includes('implies_brand'))
-    .map(model => ({ ...model, value: model.value.brand }));
-  const namesByBrand = groupBy([...evidence.brands, ...impliedBrands], name => name.value);
-  const catalogCandidates = [...namesByBrand].map(([brand, names]) => ({
-    value: brand.name,
-    features: describeCatalogBrand(
-      findMaxBy(names, name => name.reliability)!,
-      evidence,
-      types,
-    ),
-  }));
-  return [...catalogCandidates, ...listUnknownBrands(evidence, types)];
+  const modelsByBrand = groupBy(evidence.models, model => model.value.brand);
+  const brands = new Set([...evidence.brands.map(name => name.value), ...modelsByBrand.keys()]);
+  const catalogCandidates = [...brands].map(brand => {
+    const brandName = evidence.brands.find(name => name.value === brand);
+    const modelName = findMaxBy(modelsByBrand.get(brand) ?? [], name => name.reliability);
+    const features = brandName
+      ? {
+          ...describeMatch(brandName, evidence.lines),
+          ...describeBrandFit(brand, types),
+          printedModel: modelName?.reliability ?? 0,
+        }
+      : {
+          ...describeMatch(modelName!, evidence.lines),
+          ...describeImplyingModel(modelName!, types),
+        };
+    return { value: brand.name, features };
+  });
+  return [...catalogCandidates, ...listUnknownBrands(evidence, types[0]!.value.type)];
 }
 
-function describeCatalogBrand(
-  name: PrintedName<CatalogBrand>,
-  evidence: PhotoEvidence,
-  types: TypeRanking,
-): Features {
-  const { positionsByType } = name.value;
-  const isMadeByBrand = (type: CatalogType) => positionsByType.has(type.id);
-  const categories = new Set(
-    evidence.types
-      .map(({ type }) => type)
-      .filter(isMadeByBrand)
-      .map(type => type.category),
-  );
-  const models = evidence.models.filter(model => model.value.brand === name.value);
+function describeBrandFit({ positionsByType }: CatalogBrand, types: TypeRanking): Features {
+  const madeTypes = types
+    .map(({ value }) => value.type)
+    .filter(type => positionsByType.has(type.id));
+  const categories = new Set(madeTypes.map(type => type.category));
   return {
-    ...describeMatch(name, evidence.lines),
-    typeFit: measureTypeFit(types, isMadeByBrand),
+    typeFit: measureTypeFit(types, type => positionsByType.has(type.id)),
     categoryFit: measureTypeFit(types, type => categories.has(type.category)),
-    popularity: Math.max(...[...positionsByType.values()].map(position => position.popularity)) - 3,
-    printedModel: Math.max(0, ...models.map(model => model.reliability)),
+    popularity: (positionsByType.get(madeTypes[0]?.id ?? '')?.popularity ?? 3) - 3,
   };
 }
 
-/** A brand that the catalog lacks is taken only from a company's name or a rating plate's heading. */
-function listUnknownBrands(evidence: PhotoEvidence, types: TypeRanking): Candidate<string>[] {
-  if (hasTitle(types[0]!.value.type)) {
-    return [];
-  }
-  const knownNames = [...evidence.brands, ...evidence.models].filter(
-    name => name.reliability >= KNOWN_NAME_RELIABILITY,
-  );
-  const tallestLine = findMaxBy(
-    evidence.lines.filter(line => /\p{L}{3}/u.test(line.text)),
-    line => line.box.height,
-  );
-  const plateHeading = isRatingPlate(evidence.lines) ? tallestLine : undefined;
-
-  const candidates = evidence.lines.flatMap(line => {
-    const companyName = findCompanyName(line.text);
-    const name = companyName ?? (line === plateHeading ? line.text : '');
-    const isKnown = knownNames.some(
-      known => known.line === line || tokenizeText(name).join('').includes(known.key),
-    );
-    if (!isPlausibleBrand(name, line) || isKnown) {
-      return [];
-    }
-    return [
-      {
-        value: convertToTitleCase(name),
-        features: { [companyName ? 'isCompanyName' : 'isPlateHeading']: true },
-      },
-    ];
-  });
-  return candidates.slice(0, 1);
+/** Describes a brand that is not printed itself, but follows from a model's name: "Stratocaster". */
+function describeImplyingModel(
+  { value: model }: PrintedName<CatalogModel>,
+  types: TypeRanking,
+): Features {
+  return {
+    typeFit: measureTypeFit(types, type => type === model.type),
+    categoryFit: measureTypeFit(types, type => type.group === model.type.group),
+    popularity: model.brand.positionsByType.get(model.type.id)!.popularity - 3,
+    isImplied: true,
+    isWeaklyImplied: !model.flags.includes('implies_brand'),
+  };
 }
 
-function isPlausibleBrand(name: string, line: TextLine): boolean {
-  const [firstWord = ''] = tokenizeText(name);
-  return (
-    line.confidence >= 0.9 &&
-    /^[A-Za-z][A-Za-z& -]{2,24}$/.test(name) &&
-    !ORDINARY_WORDS.has(firstWord)
+/** A brand that the catalog lacks is taken only from a company's name, or from the largest word. */
+function listUnknownBrands(
+  { brands, models, lines }: PhotoEvidence,
+  type: CatalogType,
+): Candidate<string>[] {
+  const knownNames = [...brands, ...models].filter(
+    name => name.reliability >= KNOWN_NAME_RELIABILITY,
   );
+  const isUnknownName = (name: string) =>
+    !ORDINARY_WORDS.has(tokenizeText(name)[0] ?? '') &&
+    !knownNames.some(known => createNameKey(name).includes(known.key));
+  const clearLines = lines.filter(
+    line =>
+      line.confidence >= MIN_UNKNOWN_NAME_CONFIDENCE &&
+      !knownNames.some(known => known.line === line),
+  );
+
+  const companyName = clearLines
+    .flatMap(line => findCompanyName(line.text) ?? [])
+    .find(isUnknownName);
+  if (companyName && !hasTitle(type)) {
+    return [{ value: convertToTitleCase(companyName), features: { isCompanyName: true } }];
+  }
+  const isLabel = isRatingPlate(lines) || isCareLabel(lines);
+  const logo = findLogo(lines);
+  const mayCarryLogo = isLabel || LOGO_CATEGORIES.includes(type.category);
+  if (!logo || !mayCarryLogo || !clearLines.includes(logo) || !isUnknownName(logo.text)) {
+    return [];
+  }
+  const features = {
+    isLogo: true,
+    isLabelHeading: isLabel,
+    logoConfidence: logo.confidence - 0.95,
+    saliency: logo.saliency - 0.5,
+  };
+  return [{ value: convertToTitleCase(logo.text), features }];
+}
+
+/** The largest text on the item, if it is a single word. */
+function findLogo(lines: TextLine[]): TextLine | undefined {
+  const largestLine = findMaxBy(
+    lines.filter(line => /[a-z]{3}/i.test(line.text)),
+    line => line.box.height,
+  );
+  return largestLine && /^[a-z]{4,20}$/i.test(largestLine.text) ? largestLine : undefined;
 }

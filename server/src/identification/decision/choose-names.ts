@@ -1,12 +1,17 @@
 import type { PhotoEvidence } from '../evidence/evidence-collector';
-import { type RankedCandidate, rankOptionalCandidates, type Weights } from './choice-model';
+import {
+  compareProbabilities,
+  predictProbability,
+  type RankedCandidate,
+  rankOptionalCandidates,
+  type Weights,
+} from './choice-model';
 import { listBrandCandidates } from './brand-candidates';
 import { type ItemContext, listModelCandidates, type ModelName } from './model-candidates';
 import type { TypeRanking } from './choose-type';
 
-// A wrong name misprices the item, so a less probable one is only offered as an alternative.
-const MIN_BRAND_PROBABILITY = 0.6;
-const MIN_MODEL_PROBABILITY = 0.55;
+/** A wrong name misprices the item, so a less probable one is only offered as an alternative. */
+const MIN_NAME_PROBABILITY = 0.5;
 
 export interface NameChoice<Value> {
   accepted: RankedCandidate<Value> | undefined;
@@ -14,32 +19,26 @@ export interface NameChoice<Value> {
   rejected: RankedCandidate<Value>[];
 }
 
-export function chooseBrand(
+export function rankBrands(
   evidence: PhotoEvidence,
   types: TypeRanking,
   weights: Weights,
-): NameChoice<string> {
-  return acceptBest(
-    rankOptionalCandidates(listBrandCandidates(evidence, types), weights),
-    MIN_BRAND_PROBABILITY,
-  );
+): RankedCandidate<string>[] {
+  return rankOptionalCandidates(listBrandCandidates(evidence, types), weights);
 }
 
-export function chooseModel(
+/** Unlike brands, models do not compete: a product's name and its model number can both be right. */
+export function rankModels(
   evidence: PhotoEvidence,
   item: ItemContext,
   weights: Weights,
-): NameChoice<ModelName> {
-  return acceptBest(
-    rankOptionalCandidates(listModelCandidates(evidence, item), weights),
-    MIN_MODEL_PROBABILITY,
-  );
+): RankedCandidate<ModelName>[] {
+  return listModelCandidates(evidence, item)
+    .map(({ value, features }) => ({ value, probability: predictProbability(features, weights) }))
+    .sort(compareProbabilities);
 }
 
-function acceptBest<Value>(
-  ranking: RankedCandidate<Value>[],
-  minProbability: number,
-): NameChoice<Value> {
-  const accepted = ranking.find(candidate => candidate.probability >= minProbability);
+export function chooseName<Value>(ranking: RankedCandidate<Value>[]): NameChoice<Value> {
+  const accepted = ranking.find(candidate => candidate.probability >= MIN_NAME_PROBABILITY);
   return { accepted, rejected: ranking.filter(candidate => candidate !== accepted) };
 }

@@ -1,8 +1,11 @@
-import type { CatalogBrand, CatalogType } from '../../catalog/catalog-entries';
+import type { CatalogType } from '../../catalog/catalog-entries';
+import { FACT_PROFILES } from '../../catalog/type-groups';
 import type { PhotoEvidence, TypeEvidence } from '../evidence/evidence-collector';
+import { isPackaging, isRatingPlate } from '../evidence/label-fields';
 import { clamp, findMaxBy, sumBy } from '../math';
 import type { Candidate, Features, RankedCandidate } from './choice-model';
 import type { HeadScores } from './coefficients';
+import { measureBrandSupports, measureModelSupports } from './name-support';
 
 export type TypeRanking = RankedCandidate<TypeEvidence>[];
 
@@ -10,39 +13,48 @@ export type TypeRanking = RankedCandidate<TypeEvidence>[];
 const GENERAL_NAME_UTILITY = 0.4;
 /** Only these leading types and their ancestors can be chosen; the rest have no probability to speak of. */
 const SHORTLIST_LENGTH = 40;
-
-export function listHeadNames({
-  type,
-  lineage,
-}: TypeEvidence): [category: string, group: string, family: string] {
-  return [`category:${type.category}`, `group:${type.group}`, `family:${lineage.at(-1)!.id}`];
-}
+/** A photo of a rating plate or a box shows little of the item's shape. */
+const LABEL_APPEARANCE_WEIGHT = 0.5;
 
 export function hasTitle(type: CatalogType): boolean {
   return type.flags.includes('titled') || type.group === 'trading_card';
 }
 
+function isPowered(type: CatalogType): boolean {
+  return FACT_PROFILES[type.group].factKeys.some(key => key === 'working');
+}
+
+/** `brands` is empty on the first pass, whose ranking decides which printed brands are plausible. */
 export function listTypeCandidates(
   evidence: PhotoEvidence,
   headScores: HeadScores,
+  brands: RankedCandidate<string>[],
 ): Candidate<TypeEvidence>[] {
   const wordyLineCount = evidence.lines.filter(line => /\p{L}{4}/u.test(line.text)).length;
+  const isPlate = isRatingPlate(evidence.lines);
+  const isLabel =
+    isPlate || isPackaging(evidence.lines, evidence.barcode !== null && !evidence.isbn);
+  const appearanceWeight = isLabel ? LABEL_APPEARANCE_WEIGHT : 1;
+  const brandSupports = measureBrandSupports(evidence, brands);
+  const modelSupports = measureModelSupports(evidence, brands);
   return evidence.types.map(typeEvidence => {
-    const { type, likelihood, meanLogit, printedName, typicalWords } = typeEvidence;
-    const [categoryHead, groupHead, familyHead] = listHeadNames(typeEvidence);
+    const { type, headNames, likelihood, meanLogit, printedName, typicalWords } = typeEvidence;
     const features = {
-      likelihood,
-      meanLogit,
-      printedName,
-      typicalWords,
+      likelihood: appearanceWeight * likelihood,
+      meanLogit: appearanceWeight * meanLogit,
+      categoryHead: appearanceWeight * (headScores[headNames.category] ?? 0),
+      groupHead: appearanceWeight * (headScores[headNames.group] ?? 0),
+      familyHead: appearanceWeight * (headScores[headNames.family] ?? 0),
       popularity: type.popularity,
       isAccessory: type.flags.includes('accessory'),
-      categoryHead: headScores[categoryHead] ?? 0,
-      groupHead: headScores[groupHead] ?? 0,
-      familyHead: headScores[familyHead] ?? 0,
-      brandSupport: measureBrandSupport(evidence, type),
-      modelSupport: measureModelSupport(evidence, type),
+      familySize: Math.log(typeEvidence.familySize),
+      printedName,
+      typicalWords,
+      brandSupport: brandSupports.get(type.id) ?? 0,
+      modelSupport: modelSupports.get(type.id) ?? 0,
       hasIsbn: type.group === 'book' && evidence.isbn !== undefined,
+      hasRatingPlate: isPlate && isPowered(type),
+      isBookWithLabel: isLabel && type.group === 'book',
       lacksTitleText: hasTitle(type) ? 1 / (1 + wordyLineCount) : 0,
     };
     return { value: typeEvidence, features };
@@ -71,40 +83,15 @@ export function sumTypeProbability(ranking: TypeRanking, type: CatalogType): num
 }
 
 /** The features from which the probability that `choice` is correct is calibrated. */
-export function describeTypeChoice(ranking: TypeRanking, choice: TypeEvidence): Features {
+export function describeTypeChoice(ranking: TypeRanking, choice: CatalogType): Features {
   const computeLogOdds = (type: CatalogType) => {
-    const probability = clamp(sumTypeProbability(ranking, type), 0.005, 0.995);
+    const probability = clamp(sumTypeProbability(ranking, type), 0.001, 0.999);
     return Math.log(probability / (1 - probability));
   };
+  const { lineage } = ranking.find(({ value }) => value.type === choice)!.value;
   return {
     bias: 1,
-    typeLogOdds: computeLogOdds(choice.type),
-    familyLogOdds: computeLogOdds(choice.lineage.at(-1)!),
+    typeLogOdds: computeLogOdds(choice),
+    familyLogOdds: computeLogOdds(lineage.at(-1)!),
   };
-}
-
-/** From 0 to 1: a printed brand makes this type. A specialist says more than a maker of everything. */
-function measureBrandSupport({ brands }: PhotoEvidence, type: CatalogType): number {
-  return Math.max(
-    0,
-    ...brands.map(brand => brand.reliability * getSpecialization(brand.value, type)),
-  );
-}
-
-function getSpecialization({ positionsByType }: CatalogBrand, type: CatalogType): number {
-  const popularity = positionsByType.get(type.id)?.popularity;
-  return popularity ? 0.75 + 0.05 * popularity - 0.08 * Math.log(positionsByType.size) : 0;
-}
-
-/** From 0 to 1: a model of this type is printed, with its brand or under a name that implies it. */
-function measureModelSupport({ brands, models }: PhotoEvidence, type: CatalogType): number {
-  const supports = models
-    .filter(model => model.value.type === type)
-    .map(({ value: model, reliability }) => {
-      const brandReliability = brands.find(brand => brand.value === model.brand)?.reliability ?? 0;
-      return model.flags.includes('implies_brand')
-        ? reliability
-        : Math.sqrt(reliability) * brandReliability;
-    });
-  return Math.max(0, ...supports);
 }

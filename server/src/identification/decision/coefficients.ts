@@ -9,10 +9,10 @@ export const COEFFICIENTS_PATH = path.join(IDENTIFICATION_DATA_DIRECTORY, 'coeff
 const coefficientsSchema = z.object({
   /** Feature weights of each decision. */
   weights: z.record(
-    z.enum(['noItem', 'type', 'typeCalibration', 'brand', 'model', 'damage']),
+    z.enum(['noItem', 'type', 'typeCalibration', 'brand', 'model', 'crack']),
     z.record(z.string(), z.number()),
   ),
-  /** Linear functions of a photo's embedding, such as `category:shoes` or `damage`. */
+  /** Linear functions of a photo's embedding, such as `category:shoes` or `noItem`. */
   heads: z.record(z.string(), z.object({ bias: z.number(), weights: z.array(z.number()) })),
 });
 

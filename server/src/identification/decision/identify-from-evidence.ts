@@ -2,7 +2,7 @@ import type { PhotoEvidence } from '../evidence/evidence-collector';
 import type { Identification, IdentificationResult } from '../identification';
 import { assessCondition } from './assess-condition';
 import { predictProbability, rankCandidates } from './choice-model';
-import { chooseBrand, chooseModel } from './choose-names';
+import { chooseName, rankBrands, rankModels } from './choose-names';
 import { chooseType, describeTypeChoice, listTypeCandidates } from './choose-type';
 import {
   type Coefficients,
@@ -29,27 +29,40 @@ export function identifyFromEvidence(
     : { status: 'identified', identification: describeItem(evidence, headScores, weights) };
 }
 
-/** Decides the type, then the brand given the type, then the model given both. */
+/** Ranks the types, the brands given those, the types again given the brands, and then the models. */
 function describeItem(
   evidence: PhotoEvidence,
   headScores: HeadScores,
   weights: DecisionWeights,
 ): Identification {
-  const types = rankCandidates(listTypeCandidates(evidence, headScores), weights.type);
+  const unbrandedTypes = rankCandidates(listTypeCandidates(evidence, headScores, []), weights.type);
+  const brandRanking = rankBrands(evidence, unbrandedTypes, weights.brand);
+  const types = rankCandidates(
+    listTypeCandidates(evidence, headScores, brandRanking),
+    weights.type,
+  );
+
   const typeChoice = chooseType(types);
-  const brands = chooseBrand(evidence, types, weights.brand);
+  const brands = chooseName(brandRanking);
   const brand = brands.accepted?.value ?? '';
-  const models = chooseModel(evidence, { types, type: typeChoice.type, brand }, weights.model);
+  const models = chooseName(
+    rankModels(evidence, { types, type: typeChoice.type, brand }, weights.model),
+  );
   const model = models.accepted?.value;
   const type = model?.type ?? typeChoice.type;
-  const { condition, ...damageFacts } = assessCondition(evidence, type, headScores, weights.damage);
+  const typeProbability = predictProbability(
+    describeTypeChoice(types, type),
+    weights.typeCalibration,
+  );
+  const { condition, ...damageFacts } = assessCondition(evidence, type, weights.crack);
 
   const identity = {
     itemType: type.id,
     brand,
     model: model?.name ?? '',
     probabilities: {
-      itemType: predictProbability(describeTypeChoice(types, typeChoice), weights.typeCalibration),
+      // A catalog model has one type, so the type is at least as probable as the model.
+      itemType: Math.max(typeProbability, model?.type ? models.accepted!.probability : 0),
       brand: brands.accepted?.probability ?? 1,
       model: models.accepted?.probability ?? 1,
     },
@@ -63,8 +76,8 @@ function describeItem(
       model: model ? 'printed' : 'appearance',
       condition: 'appearance',
     },
-    alternatives: selectAlternatives([
-      ...listTypeAlternatives({ types, type, brand }, models),
+    alternatives: selectAlternatives(identity, [
+      ...listTypeAlternatives({ types, type, brand }, model),
       ...listNameAlternatives(identity, brands.rejected, models.rejected),
     ]),
     facts: { ...collectFacts(evidence, type, identity.model), ...damageFacts },

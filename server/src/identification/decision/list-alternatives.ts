@@ -1,18 +1,19 @@
 import type { CatalogType } from '../../catalog/catalog-entries';
-import type { IdentityCandidate, Identification, ItemIdentity } from '../identification';
+import type { Identification, IdentityCandidate, ItemIdentity } from '../identification';
 import { compareProbabilities, type RankedCandidate } from './choice-model';
-import type { NameChoice } from './choose-names';
-import { chooseType, hasTitle, sumTypeProbability, type TypeRanking } from './choose-type';
+import { hasTitle } from './choose-type';
 import type { ItemContext, ModelName } from './model-candidates';
 
 const MAX_ALTERNATIVE_COUNT = 3;
-const MIN_TYPE_PROBABILITY = 0.01;
+const MIN_TYPE_PROBABILITY = 0.004;
 /** Below this, a name is a misreading that would look absurd on a chip. */
-const MIN_NAME_PROBABILITY = 0.12;
+const MIN_NAME_PROBABILITY = 0.15;
+/** A finer or more general name for an offered type corrects less than an unrelated type does. */
+const RELATED_TYPE_DISCOUNT = 0.3;
 
 /** The identity with each brand or model that was read but not accepted. */
 export function listNameAlternatives(
-  { itemType, brand, probabilities }: ItemIdentity & Pick<Identification, 'probabilities'>,
+  { itemType, brand, probabilities }: Pick<Identification, 'itemType' | 'brand' | 'probabilities'>,
   brands: RankedCandidate<string>[],
   models: RankedCandidate<ModelName>[],
 ): IdentityCandidate[] {
@@ -35,35 +36,41 @@ export function listNameAlternatives(
 /** The next best types. Each keeps the brand, and the model where that suits the type too. */
 export function listTypeAlternatives(
   item: ItemContext,
-  models: NameChoice<ModelName>,
+  model: ModelName | undefined,
 ): IdentityCandidate[] {
-  const model = models.accepted?.value;
-  const alternatives: IdentityCandidate[] = [];
-  let remainingTypes = discountCoveredTypes(item.types, item.type);
-  while (alternatives.length < MAX_ALTERNATIVE_COUNT) {
-    const { type } = chooseType(remainingTypes);
-    const keepsModel = model && !model.type && hasTitle(type) === hasTitle(item.type);
-    alternatives.push({
+  const { lineage } = item.types.find(({ value }) => value.type === item.type)!.value;
+  const keepsModel = (type: CatalogType) => !model?.type && hasTitle(type) === hasTitle(item.type);
+  return item.types
+    .filter(
+      ({ value, probability }) => value.type !== item.type && probability >= MIN_TYPE_PROBABILITY,
+    )
+    .map(({ value, probability }) => {
+      const isRelated = lineage.includes(value.type) || value.lineage.includes(item.type);
+      return {
+        type: value.type,
+        probability,
+        utility: isRelated ? RELATED_TYPE_DISCOUNT * probability : probability,
+      };
+    })
+    .sort((left, right) => right.utility - left.utility)
+    .slice(0, MAX_ALTERNATIVE_COUNT)
+    .map(({ type, probability }) => ({
       itemType: type.id,
       brand: item.brand,
-      model: keepsModel ? model.name : '',
-      probability: sumTypeProbability(remainingTypes, type),
-    });
-    remainingTypes = discountCoveredTypes(remainingTypes, type);
-  }
-  return alternatives.filter(candidate => candidate.probability >= MIN_TYPE_PROBABILITY);
-}
-
-export function selectAlternatives(candidates: IdentityCandidate[]): IdentityCandidate[] {
-  return candidates.toSorted(compareProbabilities).slice(0, MAX_ALTERNATIVE_COUNT);
-}
-
-/** Removes an offered type, and halves its finer types, which its name already describes. */
-function discountCoveredTypes(ranking: TypeRanking, offeredType: CatalogType): TypeRanking {
-  return ranking
-    .filter(({ value }) => value.type !== offeredType)
-    .map(({ value, probability }) => ({
-      value,
-      probability: value.lineage.includes(offeredType) ? probability / 2 : probability,
+      model: model && keepsModel(type) ? model.name : '',
+      probability,
     }));
+}
+
+export function selectAlternatives(
+  chosen: ItemIdentity,
+  candidates: IdentityCandidate[],
+): IdentityCandidate[] {
+  return candidates
+    .filter(
+      ({ itemType, brand, model }) =>
+        itemType !== chosen.itemType || brand !== chosen.brand || model !== chosen.model,
+    )
+    .sort(compareProbabilities)
+    .slice(0, MAX_ALTERNATIVE_COUNT);
 }

@@ -1,9 +1,9 @@
 import type { PhotoEvidence } from '../evidence/evidence-collector';
-import type { Identification, IdentificationResult } from '../identification';
-import { rankCandidates } from './choice-model';
-import { chooseBrand, chooseModel } from './choose-names';
+import type { Identification, IdentificationResult, ItemIdentity } from '../identification';
+import { rankCandidates, type RankedCandidate, type Weights } from './choice-model';
+import { chooseName, rankBrands, rankModels } from './choose-names';
 import { listTypeCandidates, type TypeRanking } from './choose-type';
-import type { Coefficients, DecisionWeights } from './coefficients';
+import type { Coefficients } from './coefficients';
 import { collectFacts } from './collect-facts';
 import { countLegibleLines, findQualityFault } from './find-refusal-cause';
 import {
@@ -19,11 +19,13 @@ const TEXT_FEATURE_NAMES = [
   'brandSupport',
   'modelSupport',
   'hasIsbn',
+  'hasRatingPlate',
 ];
 /** No labelled close-ups exist to calibrate a higher probability on. */
 const MAX_TYPE_PROBABILITY = 0.95;
+const SURE_BRAND_PROBABILITY = 0.85;
 
-/** Updates `previous` with the text of a close-up. Fields that the seller set are kept. */
+/** Updates `previous` with the text of a close-up. What the seller typed or confirmed is kept. */
 export function refineIdentification(
   previous: Identification,
   evidence: PhotoEvidence,
@@ -33,43 +35,38 @@ export function refineIdentification(
     return { status: 'not_identified', cause: findQualityFault(evidence.quality) ?? 'no_text' };
   }
   const refined = structuredClone(previous);
-  const isEditable = (field: 'itemType' | 'brand' | 'model') =>
-    previous.sources[field] !== 'seller' || previous[field] === '';
-  const setField = (field: 'itemType' | 'brand' | 'model', value: string, probability: number) => {
-    if (isEditable(field)) {
-      const isConfirmation = refined[field] === value;
-      refined.probabilities[field] = Math.max(
-        probability,
-        isConfirmation ? refined.probabilities[field] : 0,
-      );
-      refined[field] = value;
-      refined.sources[field] = value ? 'printed' : 'appearance';
-    }
-  };
 
-  const types = rankTypes(previous, evidence, weights);
-  const {
-    value: { type },
-    probability: typeProbability,
-  } = types[0]!;
-  setField('itemType', type.id, Math.min(typeProbability, MAX_TYPE_PROBABILITY));
-
-  const brands = chooseBrand(evidence, types, weights.brand);
-  if (brands.accepted) {
-    setField('brand', brands.accepted.value, brands.accepted.probability);
+  const brandRanking = isSetBySeller(previous, 'brand')
+    ? [{ value: previous.brand, probability: 1 }]
+    : rankBrands(evidence, rerankTypes(previous, evidence, [], weights.type), weights.brand);
+  const brands = chooseName(brandRanking);
+  if (brands.accepted && canReplaceBrand(previous, brands.accepted.probability)) {
+    setPrintedField(refined, 'brand', brands.accepted.value, brands.accepted.probability);
   }
   if (previous.brand && refined.brand !== previous.brand) {
-    setField('model', '', 1);
+    setPrintedField(refined, 'model', '', 1);
   }
+
+  const types = rerankTypes(previous, evidence, brandRanking, weights.type);
+  const { type } = types[0]!.value;
+  const typeProbability = Math.min(types[0]!.probability, MAX_TYPE_PROBABILITY);
+  if (type.id === previous.itemType) {
+    refined.probabilities.itemType = Math.max(typeProbability, previous.probabilities.itemType);
+  } else {
+    setPrintedField(refined, 'itemType', type.id, typeProbability);
+  }
+
   const item = { types, type, brand: refined.brand };
-  const models = chooseModel(evidence, item, weights.model);
+  const models = chooseName(rankModels(evidence, item, weights.model));
   if (models.accepted) {
-    setField('model', models.accepted.value.name, models.accepted.probability);
+    setPrintedField(refined, 'model', models.accepted.value.name, models.accepted.probability);
   }
-  refined.alternatives = selectAlternatives([
-    ...(isEditable('itemType') ? listTypeAlternatives(item, models) : []),
+
+  refined.alternatives = selectAlternatives(refined, [
+    ...listTypeAlternatives(item, models.accepted?.value),
     ...listNameAlternatives(refined, brands.rejected, models.rejected),
   ]);
+  // The color of a label is not the item's.
   refined.facts = {
     ...collectFacts({ ...evidence, color: null }, type, refined.model),
     ...previous.facts,
@@ -77,30 +74,55 @@ export function refineIdentification(
   return { status: 'identified', identification: refined };
 }
 
-function rankTypes(
+/** An empty field is open to a label even when the seller submitted it that way. */
+function isSetBySeller(identification: Identification, field: keyof ItemIdentity): boolean {
+  return identification.sources[field] === 'seller' && identification[field] !== '';
+}
+
+/** A label also names suppliers, such as a sole's or a battery's, so an unsure reading replaces nothing. */
+function canReplaceBrand(previous: Identification, probability: number): boolean {
+  return (
+    !previous.brand || probability >= Math.min(previous.probabilities.brand, SURE_BRAND_PROBABILITY)
+  );
+}
+
+function setPrintedField(
+  target: Identification,
+  field: keyof ItemIdentity,
+  value: string,
+  probability: number,
+): void {
+  if (isSetBySeller(target, field)) {
+    return;
+  }
+  const earlierProbability = target[field] === value ? target.probabilities[field] : 0;
+  target[field] = value;
+  target.probabilities[field] = Math.max(probability, earlierProbability);
+  target.sources[field] = 'printed';
+}
+
+/** Takes the earlier type probabilities as the prior, and the label's text as the evidence. */
+function rerankTypes(
   previous: Identification,
   evidence: PhotoEvidence,
-  weights: DecisionWeights,
+  brands: RankedCandidate<string>[],
+  weights: Weights,
 ): TypeRanking {
-  const candidates = listTypeCandidates(evidence, {});
   const priors = new Map(
     previous.alternatives.map(({ itemType, probability }) => [itemType, probability]),
   );
   priors.set(previous.itemType, previous.probabilities.itemType);
-  const otherPrior = (1 - previous.probabilities.itemType) / candidates.length;
+  const otherPrior = (1 - previous.probabilities.itemType) / evidence.types.length;
+  const candidates = listTypeCandidates(evidence, {}, brands)
+    .filter(
+      ({ value }) => !isSetBySeller(previous, 'itemType') || value.type.id === previous.itemType,
+    )
+    .map(({ value, features }) => ({
+      value,
+      features: { ...features, logPrior: Math.log(priors.get(value.type.id) ?? otherPrior) },
+    }));
   const textWeights = Object.fromEntries(
-    TEXT_FEATURE_NAMES.map(name => [name, weights.type[name] ?? 0]),
+    TEXT_FEATURE_NAMES.map(name => [name, weights[name] ?? 0]),
   );
-  return rankCandidates(
-    candidates
-      .filter(
-        ({ value }) =>
-          previous.sources.itemType !== 'seller' || value.type.id === previous.itemType,
-      )
-      .map(({ value, features }) => ({
-        value,
-        features: { ...features, logPrior: Math.log(priors.get(value.type.id) ?? otherPrior) },
-      })),
-    { ...textWeights, logPrior: 1 },
-  );
+  return rankCandidates(candidates, { ...textWeights, logPrior: 1 });
 }

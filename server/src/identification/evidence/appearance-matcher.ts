@@ -2,13 +2,7 @@ import path from 'node:path';
 import { z } from 'zod';
 import { groupBy } from '../../market/group-by';
 import { IDENTIFICATION_DATA_DIRECTORY, readDataRows } from '../data-files';
-import {
-  computeDotProduct,
-  computeMeanVector,
-  computeSoftmax,
-  normalizeWeights,
-  sumBy,
-} from '../math';
+import { computeSoftmax, normalizeWeights, sumBy } from '../math';
 import type { TypeCues } from './type-cues';
 
 const imageClassSchema = z.strictObject({
@@ -40,39 +34,24 @@ export function readImageClasses(): ImageClass[] {
   );
 }
 
+/** The expected distribution of classes over some photos. Classes without an entry have no share. */
+type ClassProfile = { classIndex: number; share: number }[];
+
 /** Translates the classifier's classes into catalog types. */
 export class AppearanceMatcher {
-  /** For each type, the expected distribution of classes over its photos. */
-  private readonly profiles: Float32Array[];
+  private readonly profiles: ClassProfile[];
   private readonly classFrequencies: number[];
 
   constructor(
     private readonly imageClasses: ImageClass[],
-    typeCues: TypeCues[],
+    private readonly typeCues: TypeCues[],
   ) {
-    const entries = typeCues.map(cues => ({ ...cues, profile: this.createProfile(cues) }));
-    const describedEntries = entries.filter(entry => entry.classNames.length > 0);
-    const averageProfilesBy = (field: 'group' | 'category') =>
-      new Map(
-        [...groupBy(describedEntries, entry => entry.type[field])].map(([key, members]) => [
-          key,
-          computeMeanVector(members.map(member => member.profile)),
-        ]),
-      );
-    const groupProfiles = averageProfilesBy('group');
-    const categoryProfiles = averageProfilesBy('category');
-
-    this.profiles = entries.map(({ type, profile }) => {
-      const groupProfile = groupProfiles.get(type.group) ?? profile;
-      const categoryProfile = categoryProfiles.get(type.category) ?? profile;
-      return profile.map(
-        (share, index) =>
-          PROFILE_SHARES.type * share +
-          PROFILE_SHARES.group * groupProfile[index]! +
-          PROFILE_SHARES.category * categoryProfile[index]!,
-      );
-    });
-    this.classFrequencies = computeMeanVector(this.profiles);
+    this.profiles = typeCues.map(cues => this.createProfile(cues));
+    const entriesByClass = groupBy(this.profiles.flat(), entry => entry.classIndex);
+    this.classFrequencies = imageClasses.map(
+      (_, classIndex) =>
+        sumBy(entriesByClass.get(classIndex) ?? [], entry => entry.share) / typeCues.length,
+    );
   }
 
   /** Returns one entry per type, in the order of the constructor's `typeCues`. */
@@ -80,9 +59,10 @@ export class AppearanceMatcher {
     const ratios = computeSoftmax(classLogits, TEMPERATURE).map(
       (probability, index) => probability / (this.classFrequencies[index]! + CLASS_FREQUENCY_FLOOR),
     );
-    return this.profiles.map(profile => ({
-      likelihood: Math.log(computeDotProduct(profile, ratios)),
-      meanLogit: computeDotProduct(profile, classLogits),
+    const meanLogits = this.averageByType(classLogits);
+    return this.averageByType(ratios).map((ratio, index) => ({
+      likelihood: Math.log(ratio),
+      meanLogit: meanLogits[index]!,
     }));
   }
 
@@ -93,16 +73,40 @@ export class AppearanceMatcher {
     );
   }
 
-  private createProfile({ type, classNames }: TypeCues): Float32Array {
-    const profile = new Float32Array(this.imageClasses.length);
+  /** Averages one value per class over each type's profile, blended with its group's and category's. */
+  private averageByType(classValues: number[]): number[] {
+    const entries = this.typeCues.map(({ type }, index) => ({
+      type,
+      value: sumBy(
+        this.profiles[index]!,
+        ({ classIndex, share }) => share * classValues[classIndex]!,
+      ),
+    }));
+    const averageBy = (field: 'group' | 'category') =>
+      new Map(
+        [...groupBy(entries, entry => entry.type[field])].map(([key, members]) => [
+          key,
+          sumBy(members, member => member.value) / members.length,
+        ]),
+      );
+    const groupMeans = averageBy('group');
+    const categoryMeans = averageBy('category');
+    return entries.map(
+      ({ type, value }) =>
+        PROFILE_SHARES.type * value +
+        PROFILE_SHARES.group * groupMeans.get(type.group)! +
+        PROFILE_SHARES.category * categoryMeans.get(type.category)!,
+    );
+  }
+
+  private createProfile({ type, classNames }: TypeCues): ClassProfile {
     const shares = normalizeWeights(classNames.map((_, rank) => 1 / (rank + 1)));
-    for (const [rank, name] of classNames.entries()) {
+    return classNames.map((name, rank) => {
       const classIndex = this.imageClasses.findIndex(imageClass => imageClass.name === name);
       if (classIndex < 0) {
         throw new Error(`Type "${type.id}" lists class "${name}", which image-classes.csv lacks`);
       }
-      profile[classIndex] = shares[rank]!;
-    }
-    return profile;
+      return { classIndex, share: shares[rank]! };
+    });
   }
 }

@@ -12,14 +12,19 @@ import { readTypeCues, type TypeCues } from './type-cues';
 import { TypeWordScorer, type TypeWordScores } from './type-words';
 import { ORDINARY_WORDS } from './vocabulary';
 
-export type TypeEvidence = Pick<TypeCues, 'type' | 'lineage'> & TypeAppearance & TypeWordScores;
+export type TypeEvidence = Pick<TypeCues, 'type' | 'lineage' | 'familySize' | 'headNames'> &
+  TypeAppearance &
+  TypeWordScores;
 
 /** A photo's observation in the catalog's terms. Nothing in it depends on fitted coefficients. */
-export interface PhotoEvidence extends Pick<PhotoObservation, 'barcode' | 'color' | 'quality'> {
+export interface PhotoEvidence extends Omit<
+  PhotoObservation,
+  'classLogits' | 'features' | 'textLines'
+> {
   /** The classifier's features as a unit vector: the input of the fitted heads. */
   embedding: number[];
   sceneShare: number;
-  peakLogit: number;
+
   types: TypeEvidence[];
   lines: TextLine[];
   brands: PrintedName<CatalogBrand>[];
@@ -43,21 +48,21 @@ export class EvidenceCollector {
   }
 
   collectEvidence(observation: PhotoObservation): PhotoEvidence {
-    const { classLogits, features, textLines, barcode, color, quality } = observation;
+    const { classLogits, features, textLines, ...measurements } = observation;
     const lines = removeDuplicateLines(textLines);
     const phrases = listPhrases(textLines);
     const appearances = this.appearanceMatcher.matchTypes(classLogits);
     const wordScores = this.wordScorer.scoreTypes(phrases);
     return {
-      barcode,
-      color,
-      quality,
+      ...measurements,
       embedding: createEmbedding(features),
       sceneShare: this.appearanceMatcher.measureSceneShare(classLogits),
-      peakLogit: Math.max(...classLogits),
-      types: this.typeCues.map(({ type, lineage }, index) => ({
+
+      types: this.typeCues.map(({ type, lineage, familySize, headNames }, index) => ({
         type,
         lineage,
+        familySize,
+        headNames,
         ...appearances[index]!,
         ...wordScores[index]!,
       })),
@@ -66,7 +71,7 @@ export class EvidenceCollector {
       models: this.nameFinder.findModels(phrases),
       modelNumbers: findModelNumbers(lines),
       headings: findCoverHeadings(lines),
-      isbn: findIsbn(barcode, textLines),
+      isbn: findIsbn(observation.barcode, textLines),
     };
   }
 }

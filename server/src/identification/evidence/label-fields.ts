@@ -34,12 +34,13 @@ const CAPTIONED_VALUE_PATTERN =
 /** Without a caption, only the typical shape counts: letters, then at least two digits. */
 const BARE_VALUE_PATTERN =
   /(?:^|\s)([A-Z]{1,5}-?[A-Z]{0,3}\d{2,5}[A-Z]{0,4}\d?(?:-[A-Z\d]{1,4})?)(?=$|\s)/;
+const OTHER_CAPTION_PATTERN = /serial|\bs\/?n\b|\blot\b|batch|patent|fcc/i;
 const MAX_BARE_LINE_LENGTH = 24;
 const MIN_VALUE_LENGTH = 3;
 const MAX_VALUE_LENGTH = 20;
 /** Electrical ratings and standards have the shape of model numbers. */
 const RATING_PATTERN =
-  /^(?:(?:AC|DC|IPX?|WR|ISO|EN|UL|UK|US|EUR?|CE|CR|SN|UV|SPF|NO)[- ]?\d|[\d.-]+(?:V|W|A|HZ|MM|ML|KG|GB|MAH)$)/i;
+  /^(?:(?:AC|DC|IPX?|WR|ISO|EN|UL|UK|US|EUR?|CE|CR|SN|UV|SPF|NO|MON|TUE|WED|THU|FRI|SAT|SUN)[- ]?\d|[\d.-]+(?:V|W|A|HZ|MM|ML|KG|GB|MAH)$)/i;
 
 const COMPANY_PATTERN =
   /^(?:(?:manufactured|made|distributed|designed) (?:by|for):? |©? ?\d{4} )?([a-z][a-z&-]{2,}(?: [a-z&-]+){0,2}?),? (?:inc|llc|ltd|gmbh|corp|corporation|company|co\.?,? ?ltd|s\.p\.a|b\.v)\b/i;
@@ -50,6 +51,16 @@ const PLATE_PATTERNS = [
   /serial|s\/n/i,
   /made ?in/i,
   /model/i,
+];
+
+const CARE_LABEL_PATTERN =
+  /\d ?%.*(?:cotton|polyester|wool|viscose|nylon|silk|linen|cashmere|acrylic)|machine ?wash|dry ?clean/i;
+const PACKAGING_PATTERNS = [
+  /warning|caution|avertissement|advertencia|achtung/i,
+  /warranty|garantie|garantia/i,
+  /made ?in|hecho ?en|fabrique ?en/i,
+  /\bcontents?\b|\bincludes\b|in the box/i,
+  /instructions|owner.?s manual/i,
 ];
 
 export function findModelNumbers(lines: TextLine[]): PrintedModelNumber[] {
@@ -65,7 +76,20 @@ export function findCompanyName(text: string): string | undefined {
 }
 
 export function isRatingPlate(lines: TextLine[]): boolean {
-  return PLATE_PATTERNS.filter(pattern => lines.some(line => pattern.test(line.text))).length >= 3;
+  return countMatchingPatterns(PLATE_PATTERNS, lines) >= 3;
+}
+
+export function isCareLabel(lines: TextLine[]): boolean {
+  return lines.some(line => CARE_LABEL_PATTERN.test(line.text));
+}
+
+/** True for at least two signs of a retail box: a product barcode, warnings, a warranty or an origin. */
+export function isPackaging(lines: TextLine[], hasProductBarcode: boolean): boolean {
+  return countMatchingPatterns(PACKAGING_PATTERNS, lines) + Number(hasProductBarcode) >= 2;
+}
+
+function countMatchingPatterns(patterns: RegExp[], lines: TextLine[]): number {
+  return patterns.filter(pattern => lines.some(line => pattern.test(line.text))).length;
 }
 
 function findCaptionedNumber(line: TextLine, lines: TextLine[]): PrintedModelNumber | undefined {
@@ -81,6 +105,9 @@ function findCaptionedNumber(line: TextLine, lines: TextLine[]): PrintedModelNum
 }
 
 function findBareNumber(line: TextLine): PrintedModelNumber | undefined {
-  const value = line.text.length <= MAX_BARE_LINE_LENGTH && BARE_VALUE_PATTERN.exec(line.text)?.[1];
+  const value =
+    line.text.length <= MAX_BARE_LINE_LENGTH &&
+    !OTHER_CAPTION_PATTERN.test(line.text) &&
+    BARE_VALUE_PATTERN.exec(line.text)?.[1];
   return value ? { text: value, caption: 'none', line } : undefined;
 }

@@ -1,6 +1,14 @@
 import type { TextLine } from '../observation/photo-observation';
 
 const ISBN_13_PATTERN = /97[89]\d{10}/;
+const MIN_SIZE_CONFIDENCE = 0.9;
+const SIZE_PATTERNS = [
+  /\b(?:SIZE|TAILLE|TALLA|TAGLIA|MAAT)[: ]+(X{0,3}[SL]|M|\dXL|\d{1,2})$/,
+  /\b(W ?\d\d ?L ?\d\d)\b/,
+  /\b(EUR? ?[2-5]\d(?:[.,]5|\/\d\d)?)(?![.,]?\d)/,
+  /\b(U[SK] ?\d{1,2}(?:\.5)?)\b/,
+  /^(X{1,3}[SL])$/,
+];
 /** Longer names first, so that "Xbox One" is not reported as "Xbox". */
 const PLATFORM_PATTERNS: [name: string, pattern: RegExp][] = [
   ...[5, 4, 3, 2].map((generation): [string, RegExp] => [
@@ -37,6 +45,14 @@ export function findEdition(lines: TextLine[]): string | undefined {
   const pattern =
     /\b(?:first|second|third|fourth|fifth|sixth|seventh|eighth|ninth|tenth|\d+(?:st|nd|rd|th)|revised|special|deluxe|limited|collector's) edition\b/i;
   return lines.map(line => pattern.exec(line.text)?.[0]).find(Boolean);
+}
+
+/** A size with its caption or system, as labels print it: "SIZE M", "EUR 42", "W32 L34". */
+export function findSize(lines: TextLine[]): string | undefined {
+  const clearLines = lines.filter(line => line.confidence >= MIN_SIZE_CONFIDENCE);
+  return SIZE_PATTERNS.flatMap(pattern =>
+    clearLines.flatMap(line => pattern.exec(line.text.toUpperCase())?.[1] ?? []),
+  )[0];
 }
 
 /** True for the wording of a shop's hang tag, which is removed before an item is worn. */

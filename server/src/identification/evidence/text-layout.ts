@@ -29,8 +29,10 @@ export function findNextLine(line: TextLine, lines: TextLine[]): TextLine | unde
 /** Groups neighboring lines for which `canJoin` holds into blocks, each in reading order. */
 export function groupIntoBlocks(
   lines: TextLine[],
-  canJoin: (line: TextLine, other: TextLine) => boolean,
+  canJoin: (line: TextLine, nextLine: TextLine) => boolean,
 ): TextLine[][] {
+  const isContinuedBy = (line: TextLine, other: TextLine) =>
+    (isNextInRow(line, other) || isInNextRow(line, other)) && canJoin(line, other);
   const remainingLines = new Set(lines);
   const blocks: TextLine[][] = [];
   for (const seed of remainingLines) {
@@ -38,7 +40,7 @@ export function groupIntoBlocks(
     const block = [seed];
     for (const member of block) {
       const neighbors = [...remainingLines].filter(
-        other => areNeighbors(member, other) && canJoin(member, other),
+        other => isContinuedBy(member, other) || isContinuedBy(other, member),
       );
       neighbors.forEach(neighbor => remainingLines.delete(neighbor));
       block.push(...neighbors);
@@ -50,10 +52,6 @@ export function groupIntoBlocks(
 
 export function joinLines(lines: TextLine[]): string {
   return lines.map(line => line.text).join(' ');
-}
-
-function areNeighbors(line: TextLine, other: TextLine): boolean {
-  return [isNextInRow, isInNextRow].some(follows => follows(line, other) || follows(other, line));
 }
 
 function isNextInRow(line: TextLine, other: TextLine): boolean {

@@ -27,14 +27,8 @@ export interface Classification {
 const SALIENCY_VIEW: View = { region: FULL_REGION, side: 384, isMirrored: false };
 const OTHER_VIEWS: View[] = [
   { region: FULL_REGION, side: 224, isMirrored: true },
-  { region: createCenterRegion(0.75), side: 288, isMirrored: true },
-  { region: createCenterRegion(0.55), side: 288, isMirrored: false },
+  { region: { left: 0.15, top: 0.15, width: 0.7, height: 0.7 }, side: 288, isMirrored: true },
 ];
-
-function createCenterRegion(extent: number): Region {
-  const margin = (1 - extent) / 2;
-  return { left: margin, top: margin, width: extent, height: extent };
-}
 
 /** Averages the classifier's outputs over several crops and scales of the photo. */
 export async function classifyImage(
@@ -57,7 +51,7 @@ export async function classifyImage(
   };
 }
 
-async function classifyView(classifier: InferenceSession, image: RgbImage, view: View) {
+export async function classifyView(classifier: InferenceSession, image: RgbImage, view: View) {
   const pipeline = cropForNetwork(image, view.region, view.side ** 2).flop(view.isMirrored);
   const pixels = createImageTensor(await renderPipeline(pipeline), 'rgb');
   const outputs = await classifier.run({ pixels });

@@ -2,6 +2,7 @@ import type { InferenceSession } from 'onnxruntime-node';
 import type { RgbImage } from '../identification';
 import { classifyImage } from './classify-image';
 import { measureColor } from './measure-color';
+import { measureCracks } from './measure-cracks';
 import { measureQuality } from './measure-quality';
 import { createSession } from './onnx-session';
 import type { PhotoObservation } from './photo-observation';
@@ -23,13 +24,15 @@ export async function observePhoto(
   models: PhotoModels,
   image: RgbImage,
 ): Promise<PhotoObservation> {
-  const { classLogits, features, saliency } = await classifyImage(models.classifier, image);
+  const classification = await classifyImage(models.classifier, image);
+  const { classLogits, features, saliency } = classification;
   return {
     classLogits,
     features,
     textLines: await readText(models.textModels, image, saliency),
     barcode: await readBarcode(image),
     color: await measureColor(image, saliency),
+    crackActivation: await measureCracks(models.classifier, image, classification),
     quality: await measureQuality(image),
   };
 }

@@ -38,5 +38,7 @@ export interface PhotoObservation {
   /** An EAN or UPC number with a valid check digit. */
   barcode: string | null;
   color: Color | null;
+  /** A logit that is high where a handheld device shows a web of fine lines; 0 on other photos. */
+  crackActivation: number;
   quality: PhotoQuality;
 }

@@ -4,13 +4,23 @@ import type { RgbImage } from '../identification';
 import { clamp } from '../math';
 import { decodeCtc, type Reading } from './decode-ctc';
 import { findTextBoxes } from './find-text-boxes';
-import { cropForNetwork, type Region, renderPipeline } from './image-operations';
+import { createPipeline, cropForNetwork, type Region, renderPipeline } from './image-operations';
 import { createSession, runTextNetwork } from './onnx-session';
 import type { TextBox } from './photo-observation';
 import { cropTextBox } from './text-box-geometry';
 
 const LINE_HEIGHT = 48;
-const MAX_LINE_WIDTH = 960;
+const MAX_LINE_WIDTH = 1280;
+/** The recognizer emits one symbol per 8 pixels, and drops letters of condensed type unless it is widened. */
+const LINE_STRETCH = 1.2;
+
+export interface DetectionPass {
+  region: Region;
+  /** The region is scaled to about this many pixels. */
+  pixelCount: number;
+  /** Turns the region by 90 degrees, because the detector often misses vertical lines. */
+  isSideways: boolean;
+}
 
 /** PaddleOCR's line detector and line recognizer. Boxes are in the image's pixels. */
 export class TextModels {
@@ -30,13 +40,15 @@ export class TextModels {
     );
   }
 
-  /** Detects the lines in `region`, scaled to about `pixelCount` pixels. */
-  async detectBoxes(image: RgbImage, region: Region, pixelCount: number): Promise<TextBox[]> {
-    const input = await renderPipeline(cropForNetwork(image, region, pixelCount));
-    const values = await runTextNetwork(this.detector, input);
-    const scaleX = (region.width * image.width) / input.width;
-    const scaleY = (region.height * image.height) / input.height;
-    return findTextBoxes({ values, width: input.width, height: input.height }).map(box => {
+  async detectBoxes(
+    image: RgbImage,
+    { region, pixelCount, isSideways }: DetectionPass,
+  ): Promise<TextBox[]> {
+    const crop = await renderPipeline(cropForNetwork(image, region, pixelCount));
+    const boxes = isSideways ? await this.detectSidewaysBoxes(crop) : await this.runDetector(crop);
+    const scaleX = (region.width * image.width) / crop.width;
+    const scaleY = (region.height * image.height) / crop.height;
+    return boxes.map(box => {
       const cosine = Math.cos(box.angle);
       const sine = Math.sin(box.angle);
       return {
@@ -50,12 +62,26 @@ export class TextModels {
   }
 
   async recognizeBox(image: RgbImage, box: TextBox): Promise<Reading> {
-    const width = clamp(
-      Math.round((LINE_HEIGHT * box.width) / box.height),
-      LINE_HEIGHT,
-      MAX_LINE_WIDTH,
-    );
-    const line = cropTextBox(image, box, { width, height: LINE_HEIGHT });
+    const width = Math.round((LINE_STRETCH * LINE_HEIGHT * box.width) / box.height);
+    const line = cropTextBox(image, box, {
+      width: clamp(width, LINE_HEIGHT, MAX_LINE_WIDTH),
+      height: LINE_HEIGHT,
+    });
     return decodeCtc(await runTextNetwork(this.recognizer, line), this.alphabet);
+  }
+
+  private async detectSidewaysBoxes(image: RgbImage): Promise<TextBox[]> {
+    const boxes = await this.runDetector(await renderPipeline(createPipeline(image).rotate(90)));
+    return boxes.map(box => ({
+      ...box,
+      centerX: box.centerY,
+      centerY: image.height - box.centerX,
+      angle: box.angle - Math.PI / 2,
+    }));
+  }
+
+  private async runDetector(image: RgbImage): Promise<TextBox[]> {
+    const values = await runTextNetwork(this.detector, image);
+    return findTextBoxes({ values, width: image.width, height: image.height });
   }
 }
