@@ -1,5 +1,5 @@
 import { type DraftNode, joinNodes, RANKS } from '../draft';
-import { capitalizeFirstLetter } from './letter-case';
+import { capitalizeFirstLetter, lowercaseFirstLetter } from './letter-case';
 import { findSynonym } from './search-terms';
 import type { SentenceBuilder } from './sentence-builder';
 import { wordInvitation, wordTerms } from './word-closing';
