@@ -1,13 +1,15 @@
 import type { Prices, Valuation } from '@tagworth/contract';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../config';
 import { useMoney } from '../../hooks';
 import { AppText, HeroCard } from '../common';
 import { PriceBar, PriceMarker } from './PriceBar';
 
-/** A longer range no longer fits one line of a small phone at the display size. */
-const MAX_DISPLAY_RANGE_LENGTH = 17;
+/** The average width of a character of a price in the `display` variant. */
+const DISPLAY_CHARACTER_WIDTH = 18;
+/** The screen's gutter and the card's padding, on both sides. */
+const HORIZONTAL_INSET = 4 * SPACING.md;
 
 interface PriceSummaryProps {
   valuation: Prices & Pick<Valuation, 'cautions' | 'quantity'>;
@@ -19,6 +21,9 @@ export const PriceSummary = ({ valuation }: PriceSummaryProps) => {
   const { formatResaleRange, formatUsd } = useMoney();
   const { cautions, quantity } = valuation;
   const rangeText = formatResaleRange(valuation);
+  const { width, fontScale } = useWindowDimensions();
+  const fitsDisplayVariant =
+    rangeText.length * DISPLAY_CHARACTER_WIDTH * fontScale <= width - HORIZONTAL_INSET;
   const rangeLabels = [
     t('prices.resaleRange'),
     quantity > 1 && t('item:prices.forAll', { quantity }),
@@ -34,7 +39,7 @@ export const PriceSummary = ({ valuation }: PriceSummaryProps) => {
           </AppText>
           <AppText
             testID="resale-range"
-            variant={rangeText.length > MAX_DISPLAY_RANGE_LENGTH ? 'title' : 'display'}
+            variant={fitsDisplayVariant ? 'display' : 'title'}
             color="accent"
           >
             {rangeText}

@@ -19,7 +19,7 @@ export const DetailGrid = ({ item, canReprice, onReprice }: RepriceProps) => {
   const language = useAppSelector(selectLanguage);
   const conditionOptions = useConditionOptions();
   const [isPickingCondition, setIsPickingCondition] = useState(false);
-  const { typeNames, brand, model, condition } = item.valuation;
+  const { category, typeNames, brand, model, condition } = item.valuation;
   const values = {
     itemType: typeNames[language],
     brand,
@@ -36,7 +36,8 @@ export const DetailGrid = ({ item, canReprice, onReprice }: RepriceProps) => {
   };
 
   const renderTile = (field: DetailField) => {
-    const label = t(`details.${field}`);
+    const isTitle = field === 'model' && category === 'books_media';
+    const label = t(`details.${isTitle ? 'title' : field}`);
     const value = values[field] || t('item:identity.unknown');
     const content = (
       <>

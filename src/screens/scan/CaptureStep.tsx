@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Icon, Notice } from '../../components/common';
 import { useServices } from '../../hooks';
+import { selectIsOnline, useAppSelector } from '../../store';
 import type { CameraHandle } from '../../types/device';
 import { CameraControls } from './CameraControls';
 import { FramingGuide, type PhotoSubject } from './FramingGuide';
@@ -25,6 +26,7 @@ export const CaptureStep = ({ subject, onPhoto }: CaptureStepProps) => {
   const { t } = useTranslation(['scan', 'common']);
   const { CameraView } = useServices().device;
   const isFocused = useIsFocused();
+  const isOnline = useAppSelector(selectIsOnline);
   const isForeground = useIsForeground();
   const { status, requestPermission, openSettings } = useCameraPermission();
   const cameraRef = useRef<CameraHandle>(null);
@@ -83,7 +85,9 @@ export const CaptureStep = ({ subject, onPhoto }: CaptureStepProps) => {
   return (
     <ScanLayout
       title={title}
-      message={t(`subjects.${subject}.hint`)}
+      message={t(
+        subject === 'item' && !isOnline ? 'camera.offlineHint' : `subjects.${subject}.hint`,
+      )}
       preview={
         <>
           {status === 'granted' && (
