@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { convertFromUsd, formatMoney, reportSchema } from '@tagworth/contract';
+import { DataSource } from 'typeorm';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { Clock } from '../src/config/clock';
 import { ApiException } from '../src/errors/api.exception';
@@ -7,6 +8,8 @@ import { MediaStorage } from '../src/media/media-storage';
 import { RatesService } from '../src/rates/rates.service';
 import { PdfPool } from '../src/reports/pdf/pdf-pool';
 import { readPdf } from './support/read-pdf';
+import { createPhotoAssessment } from '../src/valuations/photo-assessment';
+import { ValuationEntity } from '../src/valuations/valuation.entity';
 import { PUBLIC_URL, startTestServer, type TestServer } from './support/test-server';
 
 let server: TestServer;
@@ -154,6 +157,15 @@ describe('seller edits', () => {
     await editValuation({ isConfirmed: true });
     expect(valuation.confidence).toBeGreaterThan(photoConfidence);
     expect(await fetchPage(await createReport())).toContain(`>${photoConfidence}% ·`);
+  });
+
+  it('lowers the confidence when the seller contradicts the brand in the photo', async () => {
+    const photoAssessment = { ...createPhotoAssessment(valuation), confidence: 90 };
+    await server.app
+      .get(DataSource)
+      .manager.update(ValuationEntity, valuation.id, { photoAssessment });
+    await editValuation({ brand: 'Rolex', model: 'Submariner' });
+    expect(await fetchPage(await createReport())).toContain('>10% ·');
   });
 
   it('omits facts that do not affect the price', async () => {

@@ -13,6 +13,7 @@ import {
   type Valuation,
 } from '@tagworth/contract';
 import { formatISO } from 'date-fns/formatISO';
+import { createNameKey } from '../catalog/normalize-text';
 import type { DatedRate } from '../rates/rates.service';
 import type { PhotoAssessment } from '../valuations/photo-assessment';
 import type { ValuationSnapshot } from '../valuations/valuation-factory';
@@ -68,8 +69,7 @@ export function createReportSnapshot(source: ReportSource): ReportSnapshot {
     facts: Object.fromEntries(PRICE_FACT_KEYS.map(key => [key, valuation.facts[key]])),
     photoAssessment,
     editedFields: listEditedFields(source),
-    // The app treats typed details as certain, but a buyer has only the seller's word for them.
-    confidence: Math.min(valuation.confidence, photoAssessment.confidence),
+    confidence: getReportConfidence(source),
     prices: mapPrices(valuation, amount => convertFromUsd(amount, exchangeRate.rate, currency)),
     currency,
     exchangeRate,
@@ -77,6 +77,15 @@ export function createReportSnapshot(source: ReportSource): ReportSnapshot {
     pricedDate: getCalendarDate(valuation.pricedAt, timeZone),
     issuedDate: getCalendarDate(source.issuedAt, timeZone),
   };
+}
+
+/** The app treats typed details as certain, but a buyer has only the seller's word for them. */
+function getReportConfidence({ valuation, photoAssessment }: ReportSource): number {
+  const confidence = Math.min(valuation.confidence, photoAssessment.confidence);
+  const [photoBrand, sellerBrand] = [photoAssessment.brand, valuation.brand].map(createNameKey);
+  const hasConflictingBrands = photoBrand && sellerBrand && photoBrand !== sellerBrand;
+  // Two brands cannot both be right, so confidence in the photo's counts against the seller's.
+  return hasConflictingBrands ? Math.min(confidence, 100 - photoAssessment.confidence) : confidence;
 }
 
 /** Compares values instead of `sources`: confirming a detail, or reverting an edit, is no edit. */
