@@ -1,4 +1,5 @@
 import type { CatalogMatchers } from '../../src/market/catalog-matchers';
+import { takeFromEachGroup } from '../../src/market/collections';
 import {
   calibrateConfidence,
   measureHeldOutErrors,
@@ -16,6 +17,8 @@ import { ItemPricer } from '../../src/pricing/item-pricer';
 import { MarketEvidence } from '../../src/pricing/market-evidence';
 import type { PriceEstimate } from '../../src/pricing/price-estimate';
 
+const MAX_QUOTED_SALES_PER_SOURCE = 5_000;
+
 export type Split = 'title' | 'source';
 
 /**
@@ -32,7 +35,7 @@ export interface QuotedSale {
   estimates: Record<QuoteVariant, RangeEstimate> | null;
 }
 
-/** Quotes every sale twice: with a guide that lacks its title, and with one that lacks its source. */
+/** Quotes each sale twice: with a guide that lacks its title, and with one that lacks its source. */
 export function quoteHeldOutSales(
   records: StoredRecord[],
   matchers: CatalogMatchers,
@@ -46,6 +49,11 @@ export function quoteHeldOutSales(
   const titleFolds = fitter.fitFolds(selectFoldByTitle);
   const sourceFolds = fitter.fitFolds(selectFoldBySource);
   const errors = [...titleFolds, ...sourceFolds].flatMap(measureHeldOutErrors);
+  const sales = takeFromEachGroup(
+    records.filter(record => record.kind === 'sold'),
+    record => record.source,
+    MAX_QUOTED_SALES_PER_SOURCE,
+  );
 
   const quoteFolds = (folds: Fold[], selectFold: FoldSelector) =>
     folds.flatMap(({ guide }, foldIndex) => {
@@ -56,8 +64,8 @@ export function quoteHeldOutSales(
         matchers.itemResolver,
         new MarketEvidence({ ...guide, coefficients }),
       );
-      return records
-        .filter(record => record.kind === 'sold' && isHeldOut(record))
+      return sales
+        .filter(isHeldOut)
         .map(record => quoteSale(record, matchers, pricer, currentMonth));
     });
   return {

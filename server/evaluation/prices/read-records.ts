@@ -1,10 +1,12 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
+import { takeFromEachGroup } from '../../src/market/collections';
 import { readMarketFile } from '../../src/market/files/read-market-file';
+import { MAX_FITTED_RECORDS_PER_SOURCE } from '../../src/market/fitting/guide-fitter';
 import type { StoredRecord } from '../../src/market/record-matcher';
 import { getPriceUsd } from '../../src/market/store/insert-records';
 
-/** Reads every CSV file in `directory` as an import would store it, without duplicates. */
+/** Reads the sample of the records in `directory` that `market export` would fit on. */
 export async function readRecords(directory: string): Promise<StoredRecord[]> {
   const fileNames = (await readdir(directory)).filter(name => /\.csv(\.gz)?$/.test(name));
   if (fileNames.length === 0) {
@@ -23,5 +25,8 @@ export async function readRecords(directory: string): Promise<StoredRecord[]> {
       }
     }
   }
-  return [...recordsByKey.values()];
+  const shuffledRecords = [...recordsByKey]
+    .sort(([firstKey], [secondKey]) => (firstKey < secondKey ? -1 : 1))
+    .map(([, record]) => record);
+  return takeFromEachGroup(shuffledRecords, record => record.source, MAX_FITTED_RECORDS_PER_SOURCE);
 }

@@ -5,16 +5,13 @@ import type { Coefficients } from '../pricing/linear-model';
 import { type CatalogMatchers, createCatalogMatchers } from './catalog-matchers';
 import { calibrateConfidence, measureHeldOutErrors } from './fitting/calibrate-confidence';
 import { createSourceFoldSelector, selectFoldByTitle } from './fitting/fold-selectors';
-import { GuideFitter } from './fitting/guide-fitter';
+import { GuideFitter, MAX_FITTED_RECORDS_PER_SOURCE } from './fitting/guide-fitter';
 import { coversSource, mergeSources } from './guide/merge-sources';
 import type { PriceGuide, SourceSummary } from './guide/price-guide';
 import { isPublishable } from './guide/publication-rules';
 import { listImportedSources } from './store/imported-sources';
 import { sampleSourceRecords } from './store/read-source-records';
 import { summarizeSource } from './store/summarize-source';
-
-/** Bounds the memory and the time of a fit. Statistics use every record. */
-const MAX_FITTED_RECORDS_PER_SOURCE = 40_000;
 
 export interface BuiltGuide {
   guide: PriceGuide;

@@ -4,9 +4,13 @@ import type { ItemPricer } from '../pricing/item-pricer';
 import type { PriceEstimate, PriceQuery } from '../pricing/price-estimate';
 import type { CatalogMatchers } from './catalog-matchers';
 import type { QuoteRow } from './files/read-quote-file';
+import type { TitleExclusionCause } from './titles/find-exclusion-cause';
 
 export type Quote = PriceEstimate &
   Pick<Valuation, 'category' | 'itemType' | 'brand' | 'model' | 'condition' | 'quantity'>;
+
+const UNCLEAR_ITEM_CAUSES: TitleExclusionCause[] = ['type_unclear', 'accessory', 'part'];
+const UNCLEAR_ITEM_PROBABILITY = 0.85;
 
 /** The identification of a scan whose details the seller has confirmed. */
 export function createCertainIdentification(
@@ -38,6 +42,9 @@ export function quoteTitle(
   const { itemType, brand, model, quantity } = match;
   const condition = row.condition ?? match.condition ?? 'good';
   const identification = createCertainIdentification(match, condition);
+  if (match.exclusionCause && UNCLEAR_ITEM_CAUSES.includes(match.exclusionCause)) {
+    identification.probabilities.itemType = UNCLEAR_ITEM_PROBABILITY;
+  }
   return {
     category: catalog.getType(itemType).category,
     itemType,

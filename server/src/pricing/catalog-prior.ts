@@ -3,12 +3,14 @@ import { median } from 'simple-statistics';
 import type { Catalog } from '../catalog/catalog';
 import type { BrandPosition, CatalogBrand, CatalogType } from '../catalog/catalog-entries';
 import type { ResolvedItem } from './item-resolver';
+import { clampValue } from './linear-model';
 
 export type PriceLevel = Basis['level'];
 
 // Share of a brand's log premium that carries over to a type that the catalog does not list for it.
 const SAME_CATEGORY_CARRYOVER = 0.8;
 const OTHER_CATEGORY_CARRYOVER = 0.4;
+const MAX_ORDINARY_BRAND_FACTOR = 3;
 
 export function estimateBrandPosition(
   catalog: Catalog,
@@ -45,6 +47,11 @@ export function getBrandLogFactor(item: ResolvedItem): number {
   return Math.log(item.brandPosition?.usedFactor ?? 1);
 }
 
+/** Luxury watches and unbranded ones say nothing about each other's prices. */
+export function isPremiumBrand(item: ResolvedItem): boolean {
+  return getBrandLogFactor(item) > Math.log(MAX_ORDINARY_BRAND_FACTOR);
+}
+
 /** The catalog's model-estimated log price of one unit in good condition. */
 export function getCatalogLogPrice(item: ResolvedItem): number {
   return item.model
@@ -57,4 +64,9 @@ export function getCatalogNewPrice({ type, brandPosition, model }: ResolvedItem)
     return model.newPrice;
   }
   return type.newPrice === null ? null : type.newPrice * (brandPosition?.newFactor ?? 1);
+}
+
+/** Scales a log price for use as a feature: 0 at about $55, limited to the range that the sales cover. */
+export function getPriceTier(logPrice: number): number {
+  return clampValue((logPrice - 4) / 2, -1, 1.5);
 }

@@ -1,12 +1,13 @@
 import { getCatalogLogPrice, getCatalogNewPrice } from './catalog-prior';
-import type { ResolvedItem } from './item-resolver';
+import { isExactProduct, type ResolvedItem } from './item-resolver';
 import { getWeightedMean } from './linear-model';
 import type { MarketEvidence } from './market-evidence';
 
 /** The number of retail records that weigh as much as the catalog's price. */
 const CATALOG_WEIGHT = 5;
-/** A shop lists many variants of its costly products, so more records are not more typical. */
-const MAX_STATISTIC_WEIGHTS = { model: 20, brand: 3 };
+/** A shop lists many variants of its costly products, so only one product's records are typical. */
+const MAX_PRODUCT_WEIGHT = 20;
+const MAX_RANGE_WEIGHT = 1;
 
 /** Retail USD price of one unit that sells for `goodLogPrice` in good condition; null if unknown. */
 export function estimateNewPrice(
@@ -15,10 +16,15 @@ export function estimateNewPrice(
   market: MarketEvidence,
 ): number | null {
   const level = item.modelKey ? 'model' : 'brand';
-  const logPrices = market.listRetailStatistics(item, level).map(statistic => ({
-    value: statistic.logPrice,
-    weight: Math.min(statistic.recordCount, MAX_STATISTIC_WEIGHTS[level]),
-  }));
+  const maxWeight = isExactProduct(item) ? MAX_PRODUCT_WEIGHT : MAX_RANGE_WEIGHT;
+  const logPrices = market
+    .listRetailStatistics(item, level)
+    // A shop's price below the resale price is that of an accessory or a game.
+    .filter(statistic => statistic.logPrice > goodLogPrice)
+    .map(({ logPrice, recordCount }) => ({
+      value: logPrice,
+      weight: Math.min(recordCount, maxWeight),
+    }));
 
   const catalogPrice = getCatalogNewPrice(item);
   if (catalogPrice !== null) {

@@ -3,9 +3,10 @@ import type { CatalogBrand, CatalogModel, CatalogType } from '../catalog/catalog
 import { tokenizeText } from '../catalog/normalize-text';
 import type { ItemIdentity } from '../identification/identification';
 import { parseUnitCount } from '../market/titles/title-facts';
-import { CONDITION_WORDS, STOP_WORDS } from '../market/titles/title-vocabulary';
-import type { ResolvedItem } from './item-resolver';
+import { CONDITION_WORDS, METAL_WORD_PATTERN, STOP_WORDS } from '../market/titles/title-vocabulary';
+import { isExactProduct, type ResolvedItem } from './item-resolver';
 import { collectKnownFacts, type PriceFacts } from './price-facts';
+import { listConcepts, normalizeWord } from './word-concepts';
 
 /** What an item's text says beyond its identity. */
 export interface ItemDescription {
@@ -37,45 +38,54 @@ export function describeItem(
   furtherText = '',
 ): ItemDescription {
   const factTexts = DESCRIPTIVE_FACT_KEYS.map(key => facts[key] ?? '');
-  const tokens = tokenizeText(
-    [furtherText, identity.brand, identity.model, ...factTexts].join(' '),
-  );
+  // The model of a book or a film repeats its sale's title.
+  const texts = new Set([furtherText, identity.brand, identity.model, ...factTexts]);
+  const tokens = tokenizeText([...texts].join(' '));
   const text = tokens.join(' ');
   const nameTokenSets = [item.type, item.brand, item.model].flatMap(entry =>
     entry ? [getNameTokens(entry)] : [],
   );
+  const knownFacts = collectKnownFacts(item.type, facts, text);
   const words = tokens.filter(
     token =>
       !STOP_WORDS.has(token) &&
-      !CONDITION_WORDS.has(token) &&
-      !/^\d+[gt]b$/.test(token) &&
+      !isPricedSeparately(token, item, knownFacts) &&
       !nameTokenSets.some(nameTokens => nameTokens.has(token)),
   );
   return {
-    knownFacts: collectKnownFacts(item.type, facts, text),
-    words: [...new Set(words.map(normalizeWord))],
-    packSize: item.type.questions.includes('quantity') ? 1 : parseUnitCount(text),
+    knownFacts,
+    words: [
+      ...new Set(words.map(normalizeWord)),
+      ...listConcepts(text, knownFacts.metal !== undefined),
+    ],
+    packSize:
+      item.type.questions.includes('quantity') || isExactProduct(item) ? 1 : parseUnitCount(text),
   };
+}
+
+function isPricedSeparately(
+  token: string,
+  item: ResolvedItem,
+  knownFacts: Partial<PriceFacts>,
+): boolean {
+  // Beside a product's name, a word that mixes letters and digits is its part number.
+  const isPartNumber = isExactProduct(item) && /[a-z]\d|^\d$/.test(token);
+  return (
+    isPartNumber ||
+    CONDITION_WORDS.has(token) ||
+    /^\d+[gt]b$/.test(token) ||
+    (knownFacts.metal !== undefined && METAL_WORD_PATTERN.test(token))
+  );
 }
 
 function getNameTokens(entry: CatalogType | CatalogBrand | CatalogModel): Set<string> {
   let nameTokens = nameTokenCache.get(entry);
   if (!nameTokens) {
     // A type's aliases stay descriptive, because they name subtypes that differ in price.
-    const names = 'names' in entry ? [entry.names.en] : [entry.name, ...entry.aliases];
+    const names =
+      'names' in entry ? [entry.names.en, ...entry.synonyms] : [entry.name, ...entry.aliases];
     nameTokens = new Set(names.map(tokenizeText).flatMap(tokens => [...tokens, tokens.join('')]));
     nameTokenCache.set(entry, nameTokens);
   }
   return nameTokens;
-}
-
-/** Merges the spellings of a decade, whose single years are too rare to fit. */
-function normalizeWord(word: string): string {
-  if (/^1[89]\d\ds?$/.test(word)) {
-    return `${word.slice(0, 3)}0s`;
-  }
-  if (/^[2-9]0s$/.test(word)) {
-    return `19${word}`;
-  }
-  return word === 'vtg' ? 'vintage' : word;
 }

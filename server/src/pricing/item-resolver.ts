@@ -22,6 +22,8 @@ export interface ResolvedItem {
   type: CatalogType;
   brand: CatalogBrand | undefined;
   brandPosition: BrandPosition | undefined;
+  /** All of the brand's models, of every type. */
+  brandModels: readonly CatalogModel[];
   /** The catalog's model, or the nearest one when `modelKey` names a variant that it lacks. */
   model: CatalogModel | undefined;
   /** Empty when the brand is unknown. */
@@ -55,11 +57,10 @@ export class ItemResolver {
     const namesOtherProducts = isTitled || namedType.flags.includes('accessory');
 
     const tokens = tokenizeText(`${identity.brand} ${identity.model}`);
-    const mentions = this.mentionFinder.findMentions(tokens);
     // Covers a longer spelling ("Nike Golf") and a brand typed into the model field.
-    const leadingBrands = mentions.brands.filter(
-      mention => mention.start === 0 && (hasBrand || !namesOtherProducts),
-    );
+    const leadingBrands = this.mentionFinder
+      .findBrandMentions(tokens)
+      .filter(mention => mention.start === 0 && (hasBrand || !namesOtherProducts));
     const namedBrand =
       this.catalog.findBrand(identity.brand) ??
       selectBrandMention(this.catalog, leadingBrands, namedType)?.value;
@@ -67,7 +68,7 @@ export class ItemResolver {
     // A "Dyson V8 Absolute" is a vacuum cleaner, even if its photo was taken for a microphone.
     const canOverrideType = !namesOtherProducts && !namedBrand?.positionsByType.has(namedType.id);
     const modelMention = selectModelMention(
-      mentions.models.filter(({ value: model, start }) => {
+      this.mentionFinder.findModelMentions(tokens).filter(({ value: model, start }) => {
         const matchesBrand = namedBrand
           ? model.brand === namedBrand
           : model.flags.includes('implies_brand') && (!hasBrand || start === 0);
@@ -84,6 +85,7 @@ export class ItemResolver {
       type,
       brand,
       brandPosition: brand && estimateBrandPosition(this.catalog, brand, type),
+      brandModels: brand ? this.catalog.getBrandModels(brand) : [],
       model,
       brandKey: brand ? createNameKey(brand.name) : unlistedBrandKey,
       modelKey: modelMention
@@ -91,6 +93,10 @@ export class ItemResolver {
         : createUnlistedModelKey(identity.model, isTitled),
     };
   }
+}
+
+export function isExactProduct({ model }: ResolvedItem): boolean {
+  return model !== undefined && !model.flags.includes('product_line');
 }
 
 function createUnlistedModelKey(modelName: string, isTitled: boolean): string {

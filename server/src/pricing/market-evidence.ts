@@ -1,3 +1,5 @@
+import { sum } from 'simple-statistics';
+import { createNameKey } from '../catalog/normalize-text';
 import { groupBy } from '../market/group-by';
 import {
   createSubjectKey,
@@ -8,28 +10,44 @@ import {
 } from '../market/guide/price-guide';
 import type { PriceLevel } from './catalog-prior';
 import type { ResolvedItem } from './item-resolver';
-import { type Coefficients, evaluateEffect, sumWeights, type WeightedValue } from './linear-model';
-import { getAgeEffect, getMarketplaceEffect, getYearlyLogChange } from './market-effects';
+import {
+  clampValue,
+  type Coefficients,
+  evaluateEffect,
+  getWeightedMean,
+  sumWeights,
+  type WeightedValue,
+} from './linear-model';
+import { getAgeEffect, getMarketplaceEffect, getTypicalYearlyLogChange } from './market-effects';
 
-/** A statistic restated as today's log price on eBay. `weight` counts equivalent recent sales. */
+/** A statistic restated as a current log price on eBay. `weight` counts equivalent recent sales. */
 export interface Evidence extends WeightedValue {
   statistic: PriceStatistic;
 }
 
-export const EV = {
-  capModel: 150,
-  capBrand: 40,
-  capType: 25,
-  asking: 0.3,
-  halfLife: 5,
-  adjust: 0.35,
-  ageAdjust: 0.1,
-};
+interface SourcedStatistic {
+  source: string;
+  statistic: PriceStatistic;
+}
+
+/** The weight that one source approaches. The broader the subject, the more its mix can mislead. */
+const MAX_SOURCE_WEIGHTS: Record<PriceLevel, number> = { model: 300, brand: 80, type: 60 };
+const ASKING_PRICE_WEIGHT = 0.3;
+const HALF_LIFE_YEARS = 5;
+// Adjustments to the log price at which a record counts half.
+const HALF_WEIGHT_MARKETPLACE_EFFECT = 0.4;
+const HALF_WEIGHT_AGE_EFFECT = 0.1;
+/** A subject's newest records count as current for this long; only then is its trend extrapolated. */
+const CURRENT_PERIOD_YEARS = 0.5;
+const HALF_WEIGHT_MODEL_SALES = 30;
+/** The number of well-covered models that weigh as much as the catalog's prices. */
+const MODEL_RANGE_PRIOR_WEIGHT = 4;
 
 /** Looks up the guide's statistics for an item, and weighs them. */
 export class MarketEvidence {
   readonly coefficients: Coefficients;
-  private readonly entriesBySubject: Map<string, { source: string; statistic: PriceStatistic }[]>;
+  private readonly entriesBySubject: Map<string, SourcedStatistic[]>;
+  private readonly modelRangeOffsets = new Map<string, number>();
 
   constructor({ coefficients, sources }: PriceGuide<SourceStatistics>) {
     this.coefficients = coefficients;
@@ -45,16 +63,29 @@ export class MarketEvidence {
     const entries = this.listEntries(item, level).filter(
       ({ statistic }) => statistic.kind !== 'retail',
     );
+    const newestYear = Math.max(...entries.map(({ statistic }) => statistic.meanYear));
+    const targetYear = clampValue(newestYear, currentYear - CURRENT_PERIOD_YEARS, currentYear);
+
     return [...groupBy(entries, entry => entry.source).values()].flatMap(sourceEntries => {
-      const statistics = sourceEntries.map(entry => entry.statistic);
-      const recordCount = sumWeights(statistics.map(each => ({ weight: each.recordCount })));
-      const cap = { model: EV.capModel, brand: EV.capBrand, type: EV.capType }[level];
-      const recordWeight = cap / (cap + recordCount);
-      return statistics.map(statistic => {
-        const { value, weight } = this.restateStatistic(item, statistic, currentYear);
-        return { statistic, value, weight: weight * recordWeight * statistic.recordCount };
+      const recordCount = sum(sourceEntries.map(({ statistic }) => statistic.recordCount));
+      const sourceDiscount = MAX_SOURCE_WEIGHTS[level] / (MAX_SOURCE_WEIGHTS[level] + recordCount);
+      return sourceEntries.map(({ statistic }) => {
+        const { value, weight } = this.restateRecord(item, statistic, targetYear);
+        return { statistic, value, weight: weight * statistic.recordCount * sourceDiscount };
       });
     });
+  }
+
+  /** Log ratio of market price to catalog price that the brand's models of the item's type share. */
+  getModelRangeOffset(item: ResolvedItem, currentYear: number): number {
+    if (item.brandModels.length === 0) {
+      return 0;
+    }
+    const cacheKey = `${item.type.id}/${item.brandKey}/${currentYear}`;
+    const offset =
+      this.modelRangeOffsets.get(cacheKey) ?? this.computeModelRangeOffset(item, currentYear);
+    this.modelRangeOffsets.set(cacheKey, offset);
+    return offset;
   }
 
   listRetailStatistics(item: ResolvedItem, level: PriceLevel): PriceStatistic[] {
@@ -63,29 +94,48 @@ export class MarketEvidence {
       .filter(statistic => statistic.kind === 'retail');
   }
 
-  private listEntries(item: ResolvedItem, level: PriceLevel) {
+  private computeModelRangeOffset(item: ResolvedItem, currentYear: number): number {
+    const offsets = item.brandModels
+      .filter(model => model.type === item.type)
+      .flatMap(model => {
+        const sibling = { ...item, model, modelKey: createNameKey(model.name) };
+        const evidence = this.listResaleEvidence(sibling, 'model', currentYear);
+        // However many sales one model has, it counts as one model at most.
+        const totalWeight = sumWeights(evidence) + HALF_WEIGHT_MODEL_SALES;
+        return evidence.map(({ value, weight }) => ({
+          value: value - Math.log(model.usedPrice),
+          weight: weight / totalWeight,
+        }));
+      });
+    return getWeightedMean([{ value: 0, weight: MODEL_RANGE_PRIOR_WEIGHT }, ...offsets]);
+  }
+
+  private listEntries(item: ResolvedItem, level: PriceLevel): SourcedStatistic[] {
     const subject = getSubject(item, level);
     return (subject && this.entriesBySubject.get(createSubjectKey(subject))) ?? [];
   }
 
-  /** The further a record has to be adjusted, the less it counts. */
-  private restateStatistic(
+  /** Restates the statistic's median record. The more it has to be adjusted, the less it counts. */
+  private restateRecord(
     item: ResolvedItem,
     statistic: PriceStatistic,
-    currentYear: number,
+    targetYear: number,
   ): WeightedValue {
-    const ageYears = currentYear - statistic.meanYear;
     const marketplaceEffect = evaluateEffect(
       getMarketplaceEffect(item, statistic),
       this.coefficients,
     );
-    const ageEffect = ageYears * getYearlyLogChange(item);
+    const ageEffect = evaluateEffect(getAgeEffect(item, statistic, targetYear), this.coefficients);
+
+    const ageYears = Math.abs(targetYear - statistic.meanYear);
     const adjustmentPenalty =
-      1 + (marketplaceEffect / EV.adjust) ** 2 + (ageEffect / EV.ageAdjust) ** 2;
-    const kindWeight = statistic.kind === 'sold' ? 1 : EV.asking;
+      1 +
+      (marketplaceEffect / HALF_WEIGHT_MARKETPLACE_EFFECT) ** 2 +
+      ((ageYears * getTypicalYearlyLogChange(item)) / HALF_WEIGHT_AGE_EFFECT) ** 2;
+    const kindWeight = statistic.kind === 'sold' ? 1 : ASKING_PRICE_WEIGHT;
     return {
-      value: statistic.logPrice - marketplaceEffect + getAgeEffect(item, statistic, currentYear),
-      weight: (kindWeight * 0.5 ** (Math.abs(ageYears) / EV.halfLife)) / adjustmentPenalty,
+      value: statistic.logPrice - marketplaceEffect + ageEffect,
+      weight: (kindWeight * 0.5 ** (ageYears / HALF_LIFE_YEARS)) / adjustmentPenalty,
     };
   }
 }

@@ -1,4 +1,9 @@
-import { getBrandLogFactor, getCatalogLogPrice, type PriceLevel } from './catalog-prior';
+import {
+  getBrandLogFactor,
+  getCatalogLogPrice,
+  isPremiumBrand,
+  type PriceLevel,
+} from './catalog-prior';
 import type { ResolvedItem } from './item-resolver';
 import { evaluateEffect, getWeightedMean, sumWeights } from './linear-model';
 import { getBrandEffect } from './market-effects';
@@ -13,15 +18,19 @@ export interface PooledLevel {
   evidenceShare: number;
 }
 
-/** The number of recent sales that weigh as much as the prior. */
-export const PRIOR_WEIGHTS: Record<PriceLevel, number> = { model: 4, brand: 5, type: 8 };
+/** The levels that bear on an item's price, most specific first. */
+export type PooledLevels = [PooledLevel, ...PooledLevel[]];
 
-/** Returns the levels that bear on the item's price, most specific first. */
+/** The number of recent sales that weigh as much as the prior. */
+const PRIOR_WEIGHTS: Record<PriceLevel, number> = { model: 6, brand: 6, type: 10 };
+/** The catalog prices a brand apart from its models, so they share only part of an error. */
+const MODEL_TO_BRAND_CARRYOVER = 0.5;
+
 export function poolEvidence(
   item: ResolvedItem,
   market: MarketEvidence,
   currentYear: number,
-): [PooledLevel, ...PooledLevel[]] {
+): PooledLevels {
   const poolLevel = (level: PriceLevel, priorLogPrice: number): PooledLevel => {
     const evidence = market.listResaleEvidence(item, level, currentYear);
     const prior = { value: priorLogPrice, weight: PRIOR_WEIGHTS[level] };
@@ -33,12 +42,19 @@ export function poolEvidence(
     };
   };
 
+  const modelRangeOffset = market.getModelRangeOffset(item, currentYear);
   if (item.model) {
-    return [poolLevel('model', getCatalogLogPrice(item))];
+    return [poolLevel('model', getCatalogLogPrice(item) + modelRangeOffset)];
   }
-  const typeLevel = poolLevel('type', Math.log(item.type.usedPrice));
   const brandPremium =
-    getBrandLogFactor(item) + evaluateEffect(getBrandEffect(item), market.coefficients);
-  const brandLevel = poolLevel('brand', typeLevel.logPrice + brandPremium);
-  return [poolLevel('model', brandLevel.logPrice), brandLevel, typeLevel];
+    getBrandLogFactor(item) +
+    evaluateEffect(getBrandEffect(item), market.coefficients) +
+    MODEL_TO_BRAND_CARRYOVER * modelRangeOffset;
+  const catalogLogPrice = Math.log(item.type.usedPrice);
+  const typeLevels = isPremiumBrand(item) ? [] : [poolLevel('type', catalogLogPrice)];
+  const brandLevel = poolLevel(
+    'brand',
+    (typeLevels[0]?.logPrice ?? catalogLogPrice) + brandPremium,
+  );
+  return [poolLevel('model', brandLevel.logPrice), brandLevel, ...typeLevels];
 }

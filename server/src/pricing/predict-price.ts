@@ -1,19 +1,21 @@
-import type { Basis, Condition } from '@tagworth/contract';
-import { getCatalogLevel } from './catalog-prior';
+import type { Basis } from '@tagworth/contract';
+import { findBestScoring } from '../market/collections';
+import { getCatalogLevel, getPriceTier } from './catalog-prior';
 import { describeBasis } from './describe-basis';
 import type { ItemDescription } from './item-description';
-import { evaluateConditionAndFacts, evaluateWords } from './item-effects';
+import { getFactEffect } from './item-effects';
 import type { ResolvedItem } from './item-resolver';
-import { createFeature, type Effect, getWeightedMean } from './linear-model';
+import { createFeature, type Effect, evaluateEffect, getWeightedMean } from './linear-model';
 import type { MarketEvidence } from './market-evidence';
-import { poolEvidence, type PooledLevel } from './pool-evidence';
+import { poolEvidence, type PooledLevels } from './pool-evidence';
 import { getCatalogFacts, type PriceFacts } from './price-facts';
-import { findBestScoring } from '../market/titles/phrase-index';
+import { evaluateWords } from './word-effect';
 
 /** The predicted sale price of one unit, given that the item is identified correctly. */
 export interface PricePrediction {
-  logPrice: number;
-  /** Evaluates to the log of the median absolute error of `logPrice`. Independent of condition. */
+  /** For a working unit in good condition. */
+  goodLogPrice: number;
+  /** Evaluates to the log of the median absolute error of the log price. */
   spreadEffect: Effect;
   /** The known facts, completed with assumptions. */
   facts: PriceFacts;
@@ -31,7 +33,6 @@ const SPREAD_PRIOR_WEIGHT = 10;
 export function predictPrice(
   item: ResolvedItem,
   description: ItemDescription,
-  condition: Condition,
   market: MarketEvidence,
   currentYear: number,
 ): PricePrediction {
@@ -46,10 +47,8 @@ export function predictPrice(
   };
   const wordEffect = evaluateWords(item, description, market.coefficients);
   return {
-    logPrice:
-      logPrice +
-      wordEffect +
-      evaluateConditionAndFacts(item, condition, facts, market.coefficients),
+    goodLogPrice:
+      logPrice + wordEffect + evaluateEffect(getFactEffect(item, facts), market.coefficients),
     spreadEffect: getSpreadEffect(item, description, levels, wordEffect),
     facts,
     basis: describeBasis(item, levels),
@@ -59,7 +58,7 @@ export function predictPrice(
 function getSpreadEffect(
   item: ResolvedItem,
   description: ItemDescription,
-  levels: readonly PooledLevel[],
+  levels: PooledLevels,
   wordEffect: number,
 ): Effect {
   const { type, model } = item;
@@ -88,7 +87,7 @@ function getSpreadEffect(
       createFeature('spread', 'all', 'wordPremium', Math.max(wordEffect, 0)),
       createFeature('spread', 'all', 'wordDiscount', Math.max(-wordEffect, 0)),
       createFeature('spread', catalogLevel, 'noWords', Number(description.words.length === 0)),
-      createFeature('spread', catalogLevel, 'logPrice', ((levels[0]?.logPrice ?? 4) - 4) / 2),
+      createFeature('spread', catalogLevel, 'priceTier', getPriceTier(levels[0].logPrice)),
       ...levels.map(({ level, evidenceShare }) =>
         createFeature('spread', catalogLevel, `${level}Evidence`, evidenceShare),
       ),

@@ -1,6 +1,8 @@
-import { chunk, linearRegression, logit } from 'simple-statistics';
+import { MARKETPLACE_NAMES } from '@tagworth/contract';
+import { chunk, linearRegression, logit, median } from 'simple-statistics';
 import { CONFIDENCE_INTERCEPT, CONFIDENCE_SLOPE } from '../../pricing/confidence';
 import { FeatureMap } from '../../pricing/feature-map';
+import { evaluateState } from '../../pricing/item-effects';
 import {
   clampValue,
   type Coefficients,
@@ -12,7 +14,7 @@ import { MarketEvidence } from '../../pricing/market-evidence';
 import { predictPrice } from '../../pricing/predict-price';
 import { groupBy } from '../group-by';
 import { convertMonthToYear } from '../guide/price-guide';
-import type { StoredRecord } from '../record-matcher';
+import type { MatchedRecord, StoredRecord } from '../record-matcher';
 import type { Fold } from './guide-fitter';
 import { RidgeRegression } from './ridge-regression';
 
@@ -30,22 +32,41 @@ const MAX_SOURCE_WEIGHT = 600;
 const WORDLESS_INTERVAL = 3;
 const MIN_LOG_ERROR = 0.005;
 const CALIBRATION_BIN_COUNT = 20;
+const LISTING_MARKETPLACES = new Set(Object.values(MARKETPLACE_NAMES));
 
 export function measureHeldOutErrors({ guide, heldOutSales }: Fold): HeldOutError[] {
   const market = new MarketEvidence(guide);
-  return [...groupBy(heldOutSales, ({ record }) => record.source).values()].flatMap(sales =>
-    sales.map(({ record, item, description, condition = 'good', unitLogPrice }, index) => {
+  const salesBySource = groupBy(heldOutSales, ({ record }) => record.source);
+  return [...salesBySource.values()].flatMap(sales => measureSourceErrors(sales, market));
+}
+
+function measureSourceErrors(sales: MatchedRecord[], market: MarketEvidence): HeldOutError[] {
+  const errors = sales.map(
+    ({ record, item, description, condition = 'good', unitLogPrice }, index) => {
       const words = index % WORDLESS_INTERVAL === 0 ? [] : description.words;
       const saleYear = convertMonthToYear(record.month);
-      const prediction = predictPrice(item, { ...description, words }, condition, market, saleYear);
-      return {
-        record,
-        absoluteLogError: Math.abs(prediction.logPrice - unitLogPrice),
-        spreadEffect: prediction.spreadEffect,
-        weight: Math.min(1, MAX_SOURCE_WEIGHT / sales.length),
-      };
-    }),
+      const { goodLogPrice, facts, spreadEffect } = predictPrice(
+        item,
+        { ...description, words },
+        market,
+        saleYear,
+      );
+      const stateEffect = evaluateState(item, condition, facts.working, market.coefficients);
+      return { record, spreadEffect, logError: goodLogPrice + stateEffect - unitLogPrice };
+    },
   );
+
+  const medianLogError = median(errors.map(({ logError }) => logError));
+  return errors.map(({ record, spreadEffect, logError }) => {
+    // An auction house's price level is no error in a price for the marketplaces that sellers use.
+    const offset = LISTING_MARKETPLACES.has(record.marketplace) ? 0 : medianLogError;
+    return {
+      record,
+      spreadEffect,
+      absoluteLogError: Math.abs(logError - offset),
+      weight: Math.min(1, MAX_SOURCE_WEIGHT / sales.length),
+    };
+  });
 }
 
 /** Fits the coefficients of the range's width and of the confidence score. */

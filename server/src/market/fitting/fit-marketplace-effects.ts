@@ -10,9 +10,9 @@ import { RidgeRegression, type TrainingRow } from './ridge-regression';
 const CATALOG_YEAR = 2027;
 /** The record count at which a statistic has half its full weight. */
 const HALF_WEIGHT_RECORD_COUNT = 10;
-export const PENALTIES = { marketplace: 3, subject: 1 };
+const PENALTIES = { marketplace: 3, age: 300, subject: 1 };
 
-/** Fits each marketplace's price level, against eBay's sales of the same subjects and the catalog. */
+/** Fits the effects of marketplace and age, against eBay's sales of each subject and the catalog. */
 export function fitMarketplaceEffects(
   sources: readonly SourceStatistics[],
   itemResolver: ItemResolver,
@@ -20,12 +20,17 @@ export function fitMarketplaceEffects(
   const createTrainingRow = (statistic: PriceStatistic): TrainingRow => {
     const { itemType, brandKey, modelKey, logPrice, recordCount } = statistic;
     const item = itemResolver.resolveItem({ itemType, brand: brandKey, model: modelKey });
-    const { prior, features } = getMarketplaceEffect(item, statistic);
-    const currentLogPrice = logPrice + getAgeEffect(item, statistic, CATALOG_YEAR);
+    const marketplaceEffect = getMarketplaceEffect(item, statistic);
+    const ageEffect = getAgeEffect(item, statistic, CATALOG_YEAR);
     return {
-      target: currentLogPrice - prior - getCatalogLogPrice(item),
+      target: logPrice - marketplaceEffect.prior + ageEffect.prior - getCatalogLogPrice(item),
       weight: recordCount / (recordCount + HALF_WEIGHT_RECORD_COUNT),
-      features: [...features, createFeature('subject', 'all', createSubjectKey(statistic))],
+      features: [
+        ...marketplaceEffect.features,
+        // The age effect is added to a record's price, where the others are subtracted from it.
+        ...ageEffect.features.map(feature => ({ ...feature, value: -feature.value })),
+        createFeature('subject', 'all', createSubjectKey(statistic)),
+      ],
     };
   };
   const regression = new RidgeRegression(

@@ -9,6 +9,9 @@ import { fitMarketplaceEffects } from './fit-marketplace-effects';
 import { FOLD_COUNT, type FoldSelector } from './fold-selectors';
 import { ItemEffectFitter } from './item-effect-fitter';
 
+/** Bounds a fit's memory and time, and keeps one large source from deciding every coefficient. */
+export const MAX_FITTED_RECORDS_PER_SOURCE = 15_000;
+
 export interface Fold {
   /** Fitted without `heldOutSales`. */
   guide: PriceGuide<SourceStatistics>;

@@ -4,14 +4,15 @@ import {
   getCatalogLogPrice,
 } from '../../pricing/catalog-prior';
 import { FeatureMap } from '../../pricing/feature-map';
-import { getConditionEffect, getFactEffect, getWordEffect } from '../../pricing/item-effects';
+import { getConditionEffect, getFactEffect } from '../../pricing/item-effects';
 import { type Coefficients, createFeature, type Feature } from '../../pricing/linear-model';
 import { getBrandEffect } from '../../pricing/market-effects';
+import { getWordEffect } from '../../pricing/word-effect';
 import { MIN_PUBLISHED_RECORD_COUNT } from '../guide/publication-rules';
 import type { MatchedRecord } from '../record-matcher';
 import { RidgeRegression, type TrainingRow } from './ridge-regression';
 
-export const EFFECT_PENALTIES = {
+const EFFECT_PENALTIES = {
   condition: 60,
   categoryCondition: 60,
   groupCondition: 60,
@@ -23,26 +24,28 @@ export const EFFECT_PENALTIES = {
   categoryWord: 20,
   groupWord: 20,
   typeWord: 20,
+  brandWord: 20,
+  wordPair: 15,
 };
 
 /** These absorb each source's price level during the fit, and are then discarded. */
-export const NUISANCE_PENALTIES = { source: 1, sourceType: 8, sourceBrand: 8, sourceModel: 2 };
+const NUISANCE_PENALTIES = { source: 1, sourceType: 12, sourceBrand: 8, sourceModel: 2 };
 
-export const FIT = {
-  penalties: { ...EFFECT_PENALTIES, ...NUISANCE_PENALTIES },
-  minRowCount: MIN_PUBLISHED_RECORD_COUNT,
-  huberThreshold: 0.4,
-  sweepCount: 12,
-  asking: 0.5,
-  minCoefficient: 0.004,
-};
+const ASKING_PRICE_WEIGHT = 0.5;
+/** Smaller coefficients would enlarge the guide and change no price noticeably. */
+const MIN_COEFFICIENT = 0.008;
 
 /** Fits the effects of condition, facts, words and brands, by comparing records within a source. */
 export class ItemEffectFitter {
   private readonly regression: RidgeRegression<MatchedRecord>;
 
   constructor(records: readonly MatchedRecord[]) {
-    this.regression = new RidgeRegression(records.filter(isComparable), createTrainingRow, FIT);
+    this.regression = new RidgeRegression(records.filter(isComparable), createTrainingRow, {
+      penalties: { ...EFFECT_PENALTIES, ...NUISANCE_PENALTIES },
+      minRowCount: MIN_PUBLISHED_RECORD_COUNT,
+      huberThreshold: 0.4,
+      sweepCount: 8,
+    });
   }
 
   fitEffects(isIncluded: (matched: MatchedRecord) => boolean): Coefficients {
@@ -51,7 +54,7 @@ export class ItemEffectFitter {
         .fitCoefficients(isIncluded)
         .filter(
           ([{ family }, coefficient]) =>
-            family in EFFECT_PENALTIES && Math.abs(coefficient) >= FIT.minCoefficient,
+            family in EFFECT_PENALTIES && Math.abs(coefficient) >= MIN_COEFFICIENT,
         ),
     );
   }
@@ -75,7 +78,7 @@ function createTrainingRow(matched: MatchedRecord): TrainingRow {
   const priorLogPrice = effects.reduce((sum, { prior }) => sum + prior, getCatalogLogPrice(item));
   return {
     target: unitLogPrice - priorLogPrice,
-    weight: record.kind === 'sold' ? 1 : FIT.asking,
+    weight: record.kind === 'sold' ? 1 : ASKING_PRICE_WEIGHT,
     features: listNuisanceFeatures(matched).concat(...effects.map(effect => effect.features)),
   };
 }

@@ -1,5 +1,4 @@
 import type { Basis } from '@tagworth/contract';
-import type { PriceLevel } from '../../pricing/catalog-prior';
 import type { Coefficients } from '../../pricing/linear-model';
 import type { RecordKind } from '../files/market-record';
 
@@ -48,13 +47,6 @@ export interface PriceGuide<Source extends SourceStatistics = SourceSummary> {
 
 export function createSubjectKey({ itemType, brandKey, modelKey }: Subject): string {
   return `${itemType}/${brandKey}/${modelKey}`;
-}
-
-export function getSubjectLevel({ brandKey, modelKey }: Subject): PriceLevel {
-  if (modelKey) {
-    return 'model';
-  }
-  return brandKey ? 'brand' : 'type';
 }
 
 /** The middle of a `YYYY-MM` month, as a fractional year. */

@@ -1,7 +1,8 @@
 import { median, medianAbsoluteDeviation, modeFast } from 'simple-statistics';
-import { getBrandLogFactor, getCatalogLogPrice } from '../../pricing/catalog-prior';
-import { evaluateConditionAndFacts, evaluateWords } from '../../pricing/item-effects';
-import type { Coefficients } from '../../pricing/linear-model';
+import { getBrandLogFactor, isPremiumBrand } from '../../pricing/catalog-prior';
+import { evaluateState, getFactEffect } from '../../pricing/item-effects';
+import { type Coefficients, evaluateEffect } from '../../pricing/linear-model';
+import { evaluateWords } from '../../pricing/word-effect';
 import type { MatchedRecord } from '../record-matcher';
 import {
   convertMonthToYear,
@@ -10,7 +11,6 @@ import {
   type Subject,
 } from './price-guide';
 
-export const SUM = { maxFactor: 3 };
 /** Earlier records weigh so little that one period for all of them is enough. */
 const FIRST_HALF_YEAR_PERIOD = '2025-01';
 /** Bounds memory: past this many groups, those with a single record are dropped. */
@@ -57,9 +57,9 @@ export class SourceSummarizer {
     if (brandKey) {
       this.addToGroup({ itemType, brandKey, modelKey: '' }, logPrice, matched);
     }
-    const brandLogFactor = getBrandLogFactor(item);
-    if (record.kind !== 'retail' && brandLogFactor <= Math.log(SUM.maxFactor)) {
-      this.addToGroup({ itemType, brandKey: '', modelKey: '' }, logPrice - brandLogFactor, matched);
+    if (record.kind !== 'retail' && !isPremiumBrand(item)) {
+      const unbrandedLogPrice = logPrice - getBrandLogFactor(item);
+      this.addToGroup({ itemType, brandKey: '', modelKey: '' }, unbrandedLogPrice, matched);
     }
   }
 
@@ -81,7 +81,8 @@ export class SourceSummarizer {
     }
     return (
       unitLogPrice -
-      evaluateConditionAndFacts(item, condition, description.knownFacts, this.coefficients) -
+      evaluateState(item, condition, description.knownFacts.working, this.coefficients) -
+      evaluateEffect(getFactEffect(item, description.knownFacts), this.coefficients) -
       evaluateWords(item, description, this.coefficients)
     );
   }

@@ -50,12 +50,16 @@ export class CatalogMentionFinder {
         mention => !nonTypePhrases.some(phrase => containsSpan(phrase, mention)),
       ),
       nonTypePhrases,
-      brands: removeNestedMentions(this.brandIndex.findMentions(tokens)),
+      brands: this.findBrandMentions(tokens),
       models: this.findModelMentions(tokens),
     };
   }
 
-  private findModelMentions(tokens: readonly string[]): Mention<CatalogModel>[] {
+  findBrandMentions(tokens: readonly string[]): Mention<CatalogBrand>[] {
+    return removeNestedMentions(this.brandIndex.findMentions(tokens));
+  }
+
+  findModelMentions(tokens: readonly string[]): Mention<CatalogModel>[] {
     const mentions = this.modelIndex.findMentions(tokens);
     if (!tokens.some(token => MODEL_TOKEN_REPLACEMENTS.has(token))) {
       return mentions;
@@ -65,9 +69,9 @@ export class CatalogMentionFinder {
   }
 }
 
-function listSingulars(key: string, lastToken: string): string[] {
+function listSingulars(key: string, lastToken: string): string[] | undefined {
   if (lastToken.length < 3 || !key.endsWith('s')) {
-    return [];
+    return undefined;
   }
   if (/(ies|ves)$/.test(key)) {
     return ['y', 'ie', 'f', 'fe', 've'].map(ending => key.slice(0, -3) + ending);
@@ -79,10 +83,10 @@ function listSingulars(key: string, lastToken: string): string[] {
 const SUFFIXED_CODE_PATTERN = /^(.*\d{3}|[a-z]{1,3}\d{2})([a-z]{1,4})\d{0,2}[a-z]{0,3}$/;
 
 /** Manufacturers append color and region letters to a model code: "A168WA" is an "A168". */
-function listShorterModelCodes(key: string, lastToken: string): string[] {
+function listShorterModelCodes(key: string, lastToken: string): string[] | undefined {
   const [, code, suffix] = (/\d/.test(lastToken) && SUFFIXED_CODE_PATTERN.exec(key)) || [];
   if (!code || !suffix || /^(gb|mm|cm|ml|hz|lbs?)$/.test(suffix)) {
-    return [];
+    return undefined;
   }
   return Array.from(
     { length: suffix.length + 1 },

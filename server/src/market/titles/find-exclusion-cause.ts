@@ -1,7 +1,12 @@
 import type { CatalogModel, CatalogType } from '../../catalog/catalog-entries';
 import type { CatalogMentions } from './catalog-mentions';
 import { doSpansOverlap, type Mention } from './phrase-index';
-import { BROKEN_PATTERN, LOT_PATTERN, WANTED_AD_PATTERN } from './title-vocabulary';
+import {
+  BROKEN_PATTERN,
+  LOT_PATTERN,
+  MULTIPACK_PATTERN,
+  WANTED_AD_PATTERN,
+} from './title-vocabulary';
 
 export type TitleExclusionCause =
   'accessory' | 'part' | 'broken' | 'lot' | 'several_models' | 'wanted_ad' | 'type_unclear';
@@ -12,7 +17,9 @@ export function findExclusionCause(
   modelMention: Mention<CatalogModel> | undefined,
 ): TitleExclusionCause | null {
   const text = tokens.join(' ');
-  if (LOT_PATTERN.test(text)) {
+  const isMultipack =
+    modelMention && !type.questions.includes('quantity') && MULTIPACK_PATTERN.test(text);
+  if (isMultipack || LOT_PATTERN.test(text)) {
     return 'lot';
   }
   // The title of a book or a film can contain any of the phrases below.

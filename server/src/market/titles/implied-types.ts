@@ -1,6 +1,7 @@
 import type { Catalog } from '../../catalog/catalog';
 import type { CatalogBrand, CatalogType } from '../../catalog/catalog-entries';
 import { tokenizeText } from '../../catalog/normalize-text';
+import { findBestScoring } from '../collections';
 import { groupBy } from '../group-by';
 import type { Mention } from './phrase-index';
 
@@ -26,6 +27,7 @@ const USUAL_TYPE_IDS: Record<string, string> = {
   framed: 'artwork',
   furniture: 'other_home_furniture',
   game: 'board_game',
+  guitar: 'acoustic_guitar',
   heel: 'heels',
   jar: 'canister',
   jean: 'jeans',
@@ -45,7 +47,10 @@ const USUAL_TYPE_IDS: Record<string, string> = {
   sign: 'wall_decor',
   slide: 'slide_sandals',
   sweats: 'sweatpants',
+  tank: 'tank_top',
   throw: 'blanket',
+  tie: 'necktie',
+  tight: 'leggings',
   tool: 'hand_tool',
   vinyl: 'vinyl_record',
 };
@@ -79,9 +84,13 @@ export class ImpliedTypeFinder {
       const noun = this.namesByHeadNoun.has(token) ? token : token.replace(/s$/, '');
       const names = this.namesByHeadNoun.get(noun) ?? [];
       // "Artificial dragon tree plant" has every word of a name; a "Ryobi router" has its maker.
+      const namedTypes = names.filter(({ modifiers }) =>
+        modifiers.every(word => tokens.includes(word)),
+      );
+      const brandTypes = names.filter(name => isMadeBy(name, brands));
       const type =
-        names.find(({ modifiers }) => modifiers.every(word => tokens.includes(word)))?.type ??
-        names.find(name => isMadeBy(name, brands))?.type ??
+        namedTypes[0]?.type ??
+        findBestScoring(brandTypes, name => getBrandPopularity(name.type, brands))?.type ??
         this.usualTypesByNoun.get(token) ??
         this.usualTypesByNoun.get(token.replace(/s$/, ''));
       return type ? [{ value: type, start, end: start + 1 }] : [];
@@ -94,8 +103,13 @@ const VAGUE_NOUNS = new Set(['set', 'kit', 'box', 'lot', 'system', 'light', 'col
 
 function isMadeBy({ type, headNoun }: NameParts, brands: CatalogBrand[]): boolean {
   return (
-    brands.some(brand => brand.positionsByType.has(type.id)) &&
+    getBrandPopularity(type, brands) > 0 &&
     !VAGUE_NOUNS.has(headNoun) &&
     type.names.en.endsWith(` ${headNoun}`)
   );
+}
+
+/** Returns 0 when none of `brands` makes `type`. */
+function getBrandPopularity(type: CatalogType, brands: CatalogBrand[]): number {
+  return Math.max(0, ...brands.map(brand => brand.positionsByType.get(type.id)?.popularity ?? 0));
 }

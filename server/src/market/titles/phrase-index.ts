@@ -11,24 +11,24 @@ export interface Mention<Value> extends Span {
 }
 
 /** Returns the other keys to look up when `key` itself is not a name, such as its singular. */
-export type KeyVariantGenerator = (key: string, lastToken: string) => string[];
+export type KeyVariantGenerator = (key: string, lastToken: string) => string[] | undefined;
 
 /** Finds names in tokenized text, regardless of where either side puts its spaces. */
 export class PhraseIndex<Value> {
-  private readonly valuesByKey = new Map<string, Value[]>();
-  private readonly keyPrefixes = new Set<string>();
+  /** Also holds every prefix of a key, with null, so that a search can stop early. */
+  private readonly valuesByKey = new Map<string, Value[] | null>();
 
-  constructor(private readonly listKeyVariants: KeyVariantGenerator = () => []) {}
+  constructor(private readonly listKeyVariants?: KeyVariantGenerator) {}
 
   addName(name: string, value: Value): void {
     const key = createNameKey(name);
-    const values = this.valuesByKey.get(key) ?? [];
-    if (!values.includes(value)) {
-      this.valuesByKey.set(key, [...values, value]);
-    }
     for (let length = 1; length < key.length; length++) {
-      this.keyPrefixes.add(key.slice(0, length));
+      const prefix = key.slice(0, length);
+      if (!this.valuesByKey.has(prefix)) {
+        this.valuesByKey.set(prefix, null);
+      }
     }
+    this.valuesByKey.set(key, [...new Set(this.valuesByKey.get(key)).add(value)]);
   }
 
   /** Returns every occurrence, overlapping ones included, ordered by `start`. */
@@ -39,10 +39,12 @@ export class PhraseIndex<Value> {
       for (let index = start; index < tokens.length; index++) {
         const token = tokens[index] ?? '';
         key += token;
-        for (const value of this.findValues(key, token)) {
-          mentions.push({ value, start, end: index + 1 });
+        const exactValues = this.valuesByKey.get(key);
+        const values = exactValues ?? this.findVariantValues(key, token);
+        if (values) {
+          mentions.push(...values.map(value => ({ value, start, end: index + 1 })));
         }
-        if (!this.keyPrefixes.has(key)) {
+        if (exactValues === undefined) {
           break;
         }
       }
@@ -50,11 +52,10 @@ export class PhraseIndex<Value> {
     return mentions;
   }
 
-  private findValues(key: string, lastToken: string): Value[] {
-    const matchedKey = this.valuesByKey.has(key)
-      ? key
-      : this.listKeyVariants(key, lastToken).find(variant => this.valuesByKey.has(variant));
-    return matchedKey ? (this.valuesByKey.get(matchedKey) ?? []) : [];
+  private findVariantValues(key: string, lastToken: string): Value[] | null | undefined {
+    return this.listKeyVariants?.(key, lastToken)
+      ?.map(variant => this.valuesByKey.get(variant))
+      .find(Boolean);
   }
 }
 
@@ -79,13 +80,4 @@ export function isInsideLongerSpan(span: Span, others: readonly Span[]): boolean
 /** Keeps the longest match: "coffee table" removes "table". */
 export function removeNestedMentions<Item extends Span>(mentions: Item[]): Item[] {
   return mentions.filter(mention => !isInsideLongerSpan(mention, mentions));
-}
-
-/** Returns the first of the items with the highest score. */
-export function findBestScoring<Item>(
-  items: readonly Item[],
-  getScore: (item: Item) => number,
-): Item | undefined {
-  const scores = items.map(getScore);
-  return items[scores.indexOf(Math.max(...scores))];
 }

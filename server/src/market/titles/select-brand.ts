@@ -1,9 +1,10 @@
 import type { Category } from '@tagworth/contract';
 import type { Catalog } from '../../catalog/catalog';
 import type { CatalogBrand, CatalogType } from '../../catalog/catalog-entries';
-import { findBestScoring, type Mention } from './phrase-index';
+import { findBestScoring } from '../collections';
+import { type Mention } from './phrase-index';
 
-export function listBrandTypes(catalog: Catalog, brand: CatalogBrand): CatalogType[] {
+function listBrandTypes(catalog: Catalog, brand: CatalogBrand): CatalogType[] {
   return [...brand.positionsByType.keys()].map(typeId => catalog.getType(typeId));
 }
 
@@ -17,14 +18,24 @@ export function selectBrandMention(
   return (
     makers.find(mention => !mention.value.isCommonWord || mention.start === 0) ??
     makers[0] ??
-    mentions.find(
-      ({ value: brand, start }) =>
-        !brand.isCommonWord &&
-        !type.flags.includes('titled') &&
-        (start === 0 ||
-          listBrandTypes(catalog, brand).some(other => other.category === type.category)),
-    )
+    mentions.find(mention => isPlausibleMaker(catalog, mention, type))
   );
+}
+
+/** For a brand that the catalog does not list for `type`, as in "Orrefors bowl". */
+function isPlausibleMaker(
+  catalog: Catalog,
+  { value: brand, start }: Mention<CatalogBrand>,
+  type: CatalogType,
+): boolean {
+  if (type.flags.includes('titled')) {
+    return false;
+  }
+  const isLeading = start <= 1;
+  const isInCategory = listBrandTypes(catalog, brand).some(
+    other => other.category === type.category,
+  );
+  return brand.isCommonWord ? isLeading && isInCategory : isLeading || isInCategory;
 }
 
 /** The type that a title most likely sells when it names only a brand: "Rolex 16610". */
@@ -39,6 +50,9 @@ export function inferBrandType(
   );
   return findBestScoring(
     candidates,
-    type => type.popularity + Math.sqrt(models.filter(model => model.type === type).length),
+    type =>
+      type.popularity +
+      (brand.positionsByType.get(type.id)?.popularity ?? 0) +
+      Math.sqrt(models.filter(model => model.type === type).length),
   );
 }

@@ -1,9 +1,10 @@
 import type { Category } from '@tagworth/contract';
 import type { CatalogModel, CatalogType } from '../../catalog/catalog-entries';
+import { findBestScoring } from '../collections';
 import { createNameKey } from '../../catalog/normalize-text';
 import type { CatalogMentions } from './catalog-mentions';
 import { isCompatibilityTarget } from './find-companion';
-import { findBestScoring, getSpanLength, type Mention, removeNestedMentions } from './phrase-index';
+import { getSpanLength, type Mention, removeNestedMentions } from './phrase-index';
 import { findSubjectEnd, isGenericType } from './select-type';
 import { MODEL_VARIANT_WORDS } from './title-vocabulary';
 

@@ -1,7 +1,8 @@
 import type { Category } from '@tagworth/contract';
 import type { CatalogType } from '../../catalog/catalog-entries';
+import { findBestScoring } from '../collections';
 import type { CatalogMentions } from './catalog-mentions';
-import { findBestScoring, getSpanLength, type Mention } from './phrase-index';
+import { getSpanLength, type Mention } from './phrase-index';
 import { COMPATIBILITY_WORDS, INCLUSION_WORDS } from './title-vocabulary';
 
 const SCORES = {
@@ -67,7 +68,10 @@ export function selectTypeMention(
     const others = types.filter(other => other !== mention);
     const modifiesNextNoun = others.some(
       next =>
-        next.start <= mention.end && next.end > mention.end && !isRefinementOf(type, next.value),
+        next.start <= mention.end &&
+        next.end > mention.end &&
+        !next.value.id.startsWith('other_') &&
+        !isRefinementOf(type, next.value),
     );
     const isMadeByBrand = brands.some(brand => brand.value.positionsByType.has(type.id));
     const isModelType = models.some(model => model.value.type === type);

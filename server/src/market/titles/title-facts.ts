@@ -10,7 +10,7 @@ const METAL_PATTERNS: PatternTable<Facts['metal']> = [
   ['silver', /\b(sterling|s?925|vermeil|solid silver|argento|plata de ley)\b/],
   ['plated', /\b(plated?|silverplated?|filled|gf|gp|hge|overlay|finish)\b/],
   ['base_metal', /\b(tone|goldtone|silvertone|costume|stainless|titanium|tungsten|alloy)\b/],
-  ['gold', /\b((9|10|14|18|22) ?(k|kt|karat)|(9|18) ?ct (\w+ )?gold|585|solid gold)\b/],
+  ['gold', /\b((9|10|14|18|22) ?(k|kt|karat)|(9|14|15|18|22) ?ct (\w+ )?gold|585|solid gold)\b/],
   ['platinum', /\b(pt ?9[05]0|(solid|9[05]0) platinum|platinum 9[05]0)\b/],
 ];
 

@@ -27,7 +27,7 @@ export interface TitleInput {
 }
 
 export interface TitleMatch extends ItemIdentity {
-  /** The stated unit count for types that come in sets, otherwise 1. */
+  /** The stated unit count of a set, or of a lot of one product; otherwise 1. */
   quantity: number;
   /** The condition that the title states. */
   condition: Condition | undefined;
@@ -72,13 +72,14 @@ export class TitleMatcher {
     const unlistedModel = type.flags.includes('titled')
       ? title.trim()
       : model || (brandName && findModelCode(tokens)?.toUpperCase()) || '';
+    const isLotOfOneProduct =
+      modelMention && /\blot of\b/.test(text) && !modelMention.value.flags.includes('product_line');
+    const isCounted = type.questions.includes('quantity') || isLotOfOneProduct;
     return {
       itemType: type.id,
       brand: brandName,
       model: modelMention ? getMentionedModelName(modelMention, tokens) : unlistedModel,
-      quantity: type.questions.includes('quantity')
-        ? Math.min(parseUnitCount(text), MAX_QUANTITY)
-        : 1,
+      quantity: isCounted ? Math.min(parseUnitCount(text), MAX_QUANTITY) : 1,
       condition: parseCondition(text),
       exclusionCause: subject.exclusionCause ?? findExclusionCause(mentions, type, modelMention),
     };

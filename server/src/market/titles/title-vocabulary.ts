@@ -40,7 +40,7 @@ export const MODEL_TOKEN_REPLACEMENTS: ReadonlyMap<string, string> = new Map(
 
 /** After a product's name, one of these is what the title sells: "Dyson V8 filter". */
 export const ACCESSORY_NOUNS = createWordSet(`
-  accessory accessorie adapter attachment band battery batterie bezel blade bracket cable carafe case
+  accessory accessorie adapter attachment band battery batterie beater bezel blade bracket cable case
   charger clasp cover decal dock door filter gasket holder knob lcd lid manual mount part protector
   skin sleeve slipcover stand sticker strap coque custodia funda hulle
 `);
@@ -52,8 +52,12 @@ export const STOP_WORDS = createWordSet(
 /** The condition and the facts are priced on their own, so their words must not count again. */
 export const CONDITION_WORDS = createWordSet(`
   new used nwt nwot nib bnib bnwt preowned pre owned condition cond good very great excellent
-  fair poor mint like brand euc vguc guc unlocked locked gb tb
+  fair poor mint like brand euc vguc guc unlocked locked verizon att tmobile gb tb
+  broken parts repair not
 `);
+
+export const METAL_WORD_PATTERN =
+  /^(gold|silver|sterling|platinum|solid|yellow|plated|s?925|\d{1,2}kt?|kt?)$/;
 
 /** Phrases that contain a type's name but describe another item: "marble top", "3 ring binder". */
 export const NON_TYPE_PHRASES = [
@@ -61,6 +65,11 @@ export const NON_TYPE_PHRASES = [
   'coat of arms',
   'box spring',
   'cap sleeve',
+  'dust jacket',
+  'flame top',
+  'arch top',
+  'maple top',
+  'quilt top',
   'flat top',
   'flip top',
   'glass top',
@@ -92,7 +101,9 @@ export const NUMBER_WORDS: ReadonlyMap<string, number> = new Map(
 // The patterns below apply to a title's tokens, joined by single spaces.
 
 export const LOT_PATTERN =
-  /\b(lots?|bundle|bulk|wholesale|assorted|assortment|miscellaneous|misc|(collection|group|grouping|box) of|lotto|lote|konvolut)\b/;
+  /^([2-9]|\d\d) ?x [a-z]|\b(lots?|bundle|bulk|wholesale|assorted|assortment|miscellaneous|misc|(collection|group|grouping|box) of|lotto|lote|konvolut)\b/;
+
+export const MULTIPACK_PATTERN = /\b((set|pack) of \d+|([2-9]|\d\d) ?(packs?|pk|units))\b/;
 
 export const PART_PATTERN =
   /\b(replacement|spare parts?|dummy|(box|case|manual|lid|frame|shell|housing|dial|movement|charger|cover) only|empty box|only box|logic board|back glass|digitizer|ricambio?|scatola vuota|solo scatola|ersatzteile?|repuestos?)\b/;
