@@ -27,10 +27,6 @@ export const ShareTab = ({ item }: { item: PricedItem }) => {
 
   return (
     <View style={styles.container}>
-      {/* Rounded outside the captured view: many apps render a PNG's transparent corners black. */}
-      <View style={styles.preview}>
-        <ShareCard ref={cardRef} item={item} onPhotoLoad={() => setIsPhotoLoaded(true)} />
-      </View>
       <Button
         label={t('share')}
         icon={ShareIcon}
@@ -38,6 +34,10 @@ export const ShareTab = ({ item }: { item: PricedItem }) => {
         isDisabled={!isPhotoLoaded}
         onPress={shareFile}
       />
+      {/* Rounded outside the captured view: many apps render a PNG's transparent corners black. */}
+      <View style={styles.preview}>
+        <ShareCard ref={cardRef} item={item} onPhotoLoad={() => setIsPhotoLoaded(true)} />
+      </View>
       {!isPhotoLoaded && (
         <AppText variant="bodySmall" color="inkMuted" align="center">
           {t('photoNotLoaded')}
