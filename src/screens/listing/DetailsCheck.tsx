@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, ButtonRow, Card } from '../../components/common';
 import { SPACING } from '../../config';
 import type { PricedItem } from '../../domain';
-import { useReprice } from '../../hooks';
+import { useReprice, useRepriceSnackbar } from '../../hooks';
 import { selectIsOnline, useAppSelector } from '../../store';
 import { ValuationErrorNotice } from './ValuationErrorNotice';
 
@@ -17,6 +17,7 @@ const CHECKED_FIELDS = ['brand', 'model', 'condition'] as const;
 export const DetailsCheck = memo(({ item }: { item: PricedItem }) => {
   const { t } = useTranslation(['listing', 'common', 'item']);
   const navigation = useNavigation();
+  const showRepriceSnackbar = useRepriceSnackbar();
   const isOnline = useAppSelector(selectIsOnline);
   const { mutate, error, isPending } = useReprice(item.id);
   const { itemType, brand, model, condition, sources } = item.valuation;
@@ -60,7 +61,8 @@ export const DetailsCheck = memo(({ item }: { item: PricedItem }) => {
             variant: 'secondary',
             isLoading: isPending,
             isDisabled: !isOnline,
-            onPress: () => mutate({ itemType, isConfirmed: true }),
+            onPress: () =>
+              mutate({ itemType, isConfirmed: true }, { onSuccess: showRepriceSnackbar }),
           },
         ]}
       />
