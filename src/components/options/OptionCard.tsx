@@ -81,7 +81,7 @@ const useStyles = createThemedStyles(colors => ({
     boxShadow: `0 0 0 1px ${colors.brand}`,
   },
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: PADDING },
-  tile: { gap: SPACING.sm },
+  tile: { gap: SPACING.sm, paddingRight: SPACING.xs },
   rowText: { flex: 1 },
   indicator: {
     width: INDICATOR_SIZE,

@@ -3,7 +3,7 @@ import CalendarIcon from 'lucide-react-native/icons/calendar';
 import XIcon from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { CONTROL_HEIGHT, RADII, SPACING } from '../../config';
 import { formatDate } from '../../domain';
 import { createThemedStyles, useLocale, useServices, useTheme } from '../../hooks';
@@ -68,7 +68,8 @@ export const DeadlineField = ({ value, onChange }: DeadlineFieldProps) => {
           locale={locale}
           colorScheme={colorScheme}
           accessibilityLabel={label}
-          onSelect={changeDeadline}
+          // iOS also reports a turn of the month or year wheel, so its calendar stays open.
+          onSelect={Platform.OS === 'ios' ? onChange : changeDeadline}
           onDismiss={() => setIsPickerOpen(false)}
         />
       )}

@@ -3,11 +3,13 @@ import CameraIcon from 'lucide-react-native/icons/camera';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import StoreIcon from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, BrandMark, Button, Icon, Screen } from '../../components/common';
 import { SPACING } from '../../config';
 import { useOnboardingNavigation } from './steps';
 import { WelcomeIllustration } from './WelcomeIllustration';
+
+const COMPACT_WINDOW_HEIGHT = 640;
 
 const FEATURES = [
   { name: 'valuation', icon: CameraIcon },
@@ -18,6 +20,7 @@ const FEATURES = [
 export const WelcomeStep = () => {
   const { t } = useTranslation('onboarding');
   const navigation = useOnboardingNavigation();
+  const isCompact = useWindowDimensions().height <= COMPACT_WINDOW_HEIGHT;
 
   return (
     <Screen background="heroEnd" isScrollable={false}>
@@ -30,7 +33,7 @@ export const WelcomeStep = () => {
         </View>
         <WelcomeIllustration />
         <View style={styles.introduction}>
-          <AppText role="heading" variant="display" color="onHero">
+          <AppText role="heading" variant={isCompact ? 'title' : 'display'} color="onHero">
             {t('welcome.title')}
           </AppText>
           {FEATURES.map(({ name, icon }) => (

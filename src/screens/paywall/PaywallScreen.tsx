@@ -1,11 +1,13 @@
+import CrownIcon from 'lucide-react-native/icons/crown';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice } from '../../components/common';
+import { Button, EmptyState } from '../../components/common';
 import { useServices } from '../../hooks';
 import type { RootScreenProps } from '../../navigation';
 import { selectIsPro, useAppSelector } from '../../store';
 import { PaywallLayout } from './PaywallLayout';
 import { PurchaseView } from './PurchaseView';
+import { QuotaNotice } from './QuotaNotice';
 
 export const PaywallScreen = ({ navigation, route }: RootScreenProps<'Paywall'>) => {
   const { t } = useTranslation('paywall');
@@ -30,11 +32,13 @@ export const PaywallScreen = ({ navigation, route }: RootScreenProps<'Paywall'>)
     return <PurchaseView billing={billing} hasSavedPhoto={hasSavedPhoto} />;
   }
   return (
-    <PaywallLayout
-      hasSavedPhoto={hasSavedPhoto}
-      footer={<Button label={t('unavailable.dismiss')} onPress={navigation.goBack} />}
-    >
-      <Notice tone="medium" title={t('unavailable.title')} message={t('unavailable.message')} />
+    <PaywallLayout footer={<Button label={t('unavailable.dismiss')} onPress={navigation.goBack} />}>
+      <QuotaNotice hasSavedPhoto={hasSavedPhoto} />
+      <EmptyState
+        icon={CrownIcon}
+        title={t('unavailable.title')}
+        message={t('unavailable.message')}
+      />
     </PaywallLayout>
   );
 };

@@ -6,7 +6,9 @@ import { AppText, Button, LoadingState, Notice } from '../../components/common';
 import { OptionCard } from '../../components/options';
 import { SPACING } from '../../config';
 import type { Billing, Plan } from '../../types/billing';
+import { PaywallHero } from './PaywallHero';
 import { PaywallLayout } from './PaywallLayout';
+import { QuotaNotice } from './QuotaNotice';
 import { usePurchase } from './usePurchase';
 import { useRestorePurchases } from './useRestorePurchases';
 
@@ -41,7 +43,9 @@ export const PurchaseView = ({ billing, hasSavedPhoto }: PurchaseViewProps) => {
   );
 
   return (
-    <PaywallLayout hasSavedPhoto={hasSavedPhoto} footer={footer}>
+    <PaywallLayout footer={footer}>
+      <PaywallHero />
+      <QuotaNotice hasSavedPhoto={hasSavedPhoto} />
       {!selectedPlan && plansQuery.isFetching && <LoadingState message={t('plans.loading')} />}
       {!selectedPlan && !plansQuery.isFetching && (
         <Notice

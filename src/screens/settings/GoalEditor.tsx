@@ -54,8 +54,8 @@ export const GoalEditor = ({ editedGoal, hint, children }: PropsWithChildren<Goa
       header={<Header title={t(editedGoal ? 'goal.title' : 'goal.newTitle')} />}
       footer={<Button label={t('common:actions.save')} onPress={saveGoal} />}
     >
-      <Notice icon={TargetIcon} message={hint} />
       <GoalFields form={form} currency={currency} />
+      <Notice icon={TargetIcon} message={hint} />
       <View style={styles.actions}>
         {children}
         {editedGoal && (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, FormField, Section } from '../../components/common';
 import { SPACING } from '../../config';
+import { GROWING_INPUT_PROPS } from '../listing/growingInputProps';
 import { ChipSelect } from './ChipSelect';
 import { DELIVERY_OPTIONS, OFFER_OPTIONS, type SellerProfileFormValues } from './sellerProfileForm';
 
@@ -43,7 +44,7 @@ export const ListingTermsSection = ({ control }: { control: Control<SellerProfil
         label={t('terms.note')}
         placeholder={t('terms.notePlaceholder')}
         hint={t('terms.noteHint')}
-        multiline
+        {...GROWING_INPUT_PROPS}
         labelAccessory={
           <AppText
             variant="caption"

@@ -1,8 +1,6 @@
 import { CATEGORIES, MARKETPLACE_NAMES, MARKETPLACES } from '@tagworth/contract';
-import { useEffect, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView } from 'react-native';
 import { Button, Header, Screen, Section, UnsavedChangesGuard } from '../../components/common';
 import { toggleValue } from '../../components/options';
 import { useValidatedForm } from '../../hooks';
@@ -20,7 +18,6 @@ export const SellerProfileScreen = () => {
   const { t } = useTranslation(['settings', 'common']);
   const dispatch = useAppDispatch();
   const profile = useAppSelector(selectSellerProfile);
-  const scrollRef = useRef<ScrollView>(null);
   const { isSaved, closeScreen } = useCloseAfterSave();
   const { control, formState, handleSubmit } = useValidatedForm(
     sellerProfileFormSchema,
@@ -28,14 +25,6 @@ export const SellerProfileScreen = () => {
   );
   const { field: categoriesField } = useController({ control, name: 'categories' });
   const { field: marketplacesField } = useController({ control, name: 'marketplaces' });
-
-  // The only text field is the last one; this keeps it and its error above the keyboard.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollRef.current?.scrollToEnd(),
-    );
-    return () => subscription.remove();
-  }, []);
 
   const saveProfile = handleSubmit(values => {
     dispatch(profileUpdated(createSellerProfile(values)));
@@ -46,7 +35,6 @@ export const SellerProfileScreen = () => {
     <Screen
       header={<Header title={t('sellerProfile.title')} />}
       footer={<Button label={t('common:actions.save')} onPress={saveProfile} />}
-      scrollRef={scrollRef}
     >
       <Section title={t('sellerProfile.categories')}>
         <ChipSelect
