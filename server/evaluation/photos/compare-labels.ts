@@ -20,7 +20,7 @@ export function resolveLabelType(
 }
 
 export function isSameBrand(actual: string, expected: string): boolean {
-  return createNameKey(actual) === createNameKey(expected);
+  return actual !== '' && createNameKey(actual) === createNameKey(expected);
 }
 
 /**

@@ -34,8 +34,7 @@ export function createFieldChecks(judgments: TypeJudgments): Record<keyof ItemId
     brand: {
       name: 'Brand precision',
       isCounted: ({ label, identification }) => Boolean(label.brand && identification?.brand),
-      isHit: ({ label, identification }) =>
-        Boolean(label.brand) && isSameBrand(identification?.brand ?? '', label.brand),
+      isHit: ({ label, identification }) => isSameBrand(identification?.brand ?? '', label.brand),
     },
     model: {
       name: 'Model precision',
@@ -62,8 +61,8 @@ export function createMetrics(judgments: TypeJudgments): Metric[] {
       name: 'Type in top 4',
       isCounted: isItemPhoto,
       isHit: outcome =>
-        [outcome.identification, ...(outcome.identification?.alternatives ?? [])].some(identity =>
-          isCorrectType(outcome, identity?.itemType, judgments),
+        listIdentities(outcome).some(({ itemType: typeId }) =>
+          isCorrectType(outcome, typeId, judgments),
         ),
     },
     {
@@ -72,6 +71,12 @@ export function createMetrics(judgments: TypeJudgments): Metric[] {
       isHit: brand.isHit,
     },
     brand,
+    {
+      name: 'Brand in top 4',
+      isCounted: ({ label }) => label.brand_visible === 'yes',
+      isHit: outcome =>
+        listIdentities(outcome).some(identity => isSameBrand(identity.brand, outcome.label.brand)),
+    },
     { name: 'Model found', isCounted: ({ label }) => label.model !== '', isHit: model.isHit },
     model,
     {
@@ -91,6 +96,10 @@ export function createMetrics(judgments: TypeJudgments): Metric[] {
       isHit: isCalledDamaged,
     },
   ];
+}
+
+function listIdentities({ identification }: Outcome): ItemIdentity[] {
+  return identification ? [identification, ...identification.alternatives] : [];
 }
 
 function findLineage({ evidence }: Outcome, typeId: string | undefined) {

@@ -14,9 +14,11 @@ export function createLine(text: string, box: Partial<TextBox> = {}): TextLine {
   return { text, confidence: 0.98, saliency: 0.9, box: createBox(box) };
 }
 
-/** Lines from top to bottom, too far apart to form a block. */
+/** Lines from top to bottom, too far apart to form a block. The first is the largest. */
 export function createLines(...texts: string[]): TextLine[] {
-  return texts.map((text, index) => createLine(text, { centerY: 0.1 + 0.12 * index }));
+  return texts.map((text, index) =>
+    createLine(text, { centerY: 0.1 + 0.12 * index, height: index === 0 ? 0.06 : 0.05 }),
+  );
 }
 
 /** A well-lit photo in which the classifier clearly sees `className`. */

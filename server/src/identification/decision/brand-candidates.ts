@@ -5,14 +5,15 @@ import type { PhotoEvidence } from '../evidence/evidence-collector';
 import { findCompanyName, isCareLabel, isRatingPlate } from '../evidence/label-fields';
 import type { PrintedName } from '../evidence/printed-names';
 import { convertToTitleCase, ORDINARY_WORDS } from '../evidence/vocabulary';
-import { findMaxBy } from '../math';
+import { findMaxBy, sumBy } from '../math';
 import type { TextLine } from '../observation/photo-observation';
 import type { Candidate, Features } from './choice-model';
 import { hasTitle, type TypeRanking } from './choose-type';
 import { describeMatch, measureTypeFit } from './describe-match';
 
 /** A line with a catalog name of this reliability is not proposed as an unknown brand too. */
-const KNOWN_NAME_RELIABILITY = 0.35;
+const KNOWN_NAME_RELIABILITY = 0.5;
+const AVERAGE_POPULARITY = 3;
 /** An unknown name cannot be spell-checked, so it must be read clearly. */
 const MIN_UNKNOWN_NAME_CONFIDENCE = 0.9;
 /** On these goods a lone word is the maker's logo. On a T-shirt or a poster it is decoration. */
@@ -43,7 +44,14 @@ export function listBrandCandidates(
   return [...catalogCandidates, ...listUnknownBrands(evidence, types[0]!.value.type)];
 }
 
-function describeBrandFit({ positionsByType }: CatalogBrand, types: TypeRanking): Features {
+/** From -2 to 2, and 0 for a type that the brand does not make. */
+function getRelativePopularity(brand: CatalogBrand, type: CatalogType): number {
+  const position = brand.positionsByType.get(type.id);
+  return position ? position.popularity - AVERAGE_POPULARITY : 0;
+}
+
+function describeBrandFit(brand: CatalogBrand, types: TypeRanking): Features {
+  const { positionsByType } = brand;
   const madeTypes = types
     .map(({ value }) => value.type)
     .filter(type => positionsByType.has(type.id));
@@ -51,7 +59,10 @@ function describeBrandFit({ positionsByType }: CatalogBrand, types: TypeRanking)
   return {
     typeFit: measureTypeFit(types, type => positionsByType.has(type.id)),
     categoryFit: measureTypeFit(types, type => categories.has(type.category)),
-    popularity: (positionsByType.get(madeTypes[0]?.id ?? '')?.popularity ?? 3) - 3,
+    popularity: sumBy(
+      types,
+      ({ value, probability }) => probability * getRelativePopularity(brand, value.type),
+    ),
   };
 }
 
@@ -63,7 +74,7 @@ function describeImplyingModel(
   return {
     typeFit: measureTypeFit(types, type => type === model.type),
     categoryFit: measureTypeFit(types, type => type.group === model.type.group),
-    popularity: model.brand.positionsByType.get(model.type.id)!.popularity - 3,
+    popularity: getRelativePopularity(model.brand, model.type),
     isImplied: true,
     isWeaklyImplied: !model.flags.includes('implies_brand'),
   };
@@ -75,7 +86,7 @@ function listUnknownBrands(
   type: CatalogType,
 ): Candidate<string>[] {
   const knownNames = [...brands, ...models].filter(
-    name => name.reliability >= KNOWN_NAME_RELIABILITY,
+    name => name.errorCount === 0 && name.reliability >= KNOWN_NAME_RELIABILITY,
   );
   const isUnknownName = (name: string) =>
     !ORDINARY_WORDS.has(tokenizeText(name)[0] ?? '') &&
@@ -100,6 +111,7 @@ function listUnknownBrands(
   }
   const features = {
     isLogo: true,
+    lineCount: Math.log(lines.length),
     isLabelHeading: isLabel,
     logoConfidence: logo.confidence - 0.95,
     saliency: logo.saliency - 0.5,

@@ -1,7 +1,8 @@
 import type { CatalogType } from '../../catalog/catalog-entries';
-import { FACT_PROFILES } from '../../catalog/type-groups';
+import { FACT_PROFILES, type TypeGroup } from '../../catalog/type-groups';
 import type { PhotoEvidence, TypeEvidence } from '../evidence/evidence-collector';
-import { isPackaging, isRatingPlate } from '../evidence/label-fields';
+import { isRatingPlate } from '../evidence/label-fields';
+import { findPlatform } from '../evidence/printed-facts';
 import { clamp, findMaxBy, sumBy } from '../math';
 import type { Candidate, Features, RankedCandidate } from './choice-model';
 import type { HeadScores } from './coefficients';
@@ -9,12 +10,13 @@ import { measureBrandSupports, measureModelSupports } from './name-support';
 
 export type TypeRanking = RankedCandidate<TypeEvidence>[];
 
-/** What a general name is worth to a seller, relative to the item's own finer name. */
-const GENERAL_NAME_UTILITY = 0.4;
+/** The share of a finer type's probability that counts toward its parent. */
+const GENERAL_NAME_UTILITY = 0.12;
 /** Only these leading types and their ancestors can be chosen; the rest have no probability to speak of. */
 const SHORTLIST_LENGTH = 40;
 /** A photo of a rating plate or a box shows little of the item's shape. */
 const LABEL_APPEARANCE_WEIGHT = 0.5;
+const GAMING_GROUPS: TypeGroup[] = ['console', 'video_game', 'gaming_accessory'];
 
 export function hasTitle(type: CatalogType): boolean {
   return type.flags.includes('titled') || type.group === 'trading_card';
@@ -31,10 +33,9 @@ export function listTypeCandidates(
   brands: RankedCandidate<string>[],
 ): Candidate<TypeEvidence>[] {
   const wordyLineCount = evidence.lines.filter(line => /\p{L}{4}/u.test(line.text)).length;
+  const hasPlatformName = findPlatform(evidence.lines) !== undefined;
   const isPlate = isRatingPlate(evidence.lines);
-  const isLabel =
-    isPlate || isPackaging(evidence.lines, evidence.barcode !== null && !evidence.isbn);
-  const appearanceWeight = isLabel ? LABEL_APPEARANCE_WEIGHT : 1;
+  const appearanceWeight = evidence.isLabelView ? LABEL_APPEARANCE_WEIGHT : 1;
   const brandSupports = measureBrandSupports(evidence, brands);
   const modelSupports = measureModelSupports(evidence, brands);
   return evidence.types.map(typeEvidence => {
@@ -47,14 +48,14 @@ export function listTypeCandidates(
       familyHead: appearanceWeight * (headScores[headNames.family] ?? 0),
       popularity: type.popularity,
       isAccessory: type.flags.includes('accessory'),
-      familySize: Math.log(typeEvidence.familySize),
       printedName,
       typicalWords,
       brandSupport: brandSupports.get(type.id) ?? 0,
       modelSupport: modelSupports.get(type.id) ?? 0,
       hasIsbn: type.group === 'book' && evidence.isbn !== undefined,
+      hasPlatformName: hasPlatformName && GAMING_GROUPS.includes(type.group),
       hasRatingPlate: isPlate && isPowered(type),
-      isBookWithLabel: isLabel && type.group === 'book',
+      isBookWithLabel: evidence.isLabelView && type.group === 'book',
       lacksTitleText: hasTitle(type) ? 1 / (1 + wordyLineCount) : 0,
     };
     return { value: typeEvidence, features };
@@ -75,6 +76,10 @@ export function chooseType(ranking: TypeRanking): TypeEvidence {
   return findMaxBy(ranking, ({ value }) => utilities.get(value.type) ?? 0)!.value;
 }
 
+export function findTypeEvidence(ranking: TypeRanking, type: CatalogType): TypeEvidence {
+  return ranking.find(({ value }) => value.type === type)!.value;
+}
+
 /** The probability that the item is of `type` or of one of its finer types. */
 export function sumTypeProbability(ranking: TypeRanking, type: CatalogType): number {
   return sumBy(ranking, ({ value, probability }) =>
@@ -88,7 +93,7 @@ export function describeTypeChoice(ranking: TypeRanking, choice: CatalogType): F
     const probability = clamp(sumTypeProbability(ranking, type), 0.001, 0.999);
     return Math.log(probability / (1 - probability));
   };
-  const { lineage } = ranking.find(({ value }) => value.type === choice)!.value;
+  const { lineage } = findTypeEvidence(ranking, choice);
   return {
     bias: 1,
     typeLogOdds: computeLogOdds(choice),

@@ -6,7 +6,8 @@ import type { Features } from './choice-model';
 import type { TypeRanking } from './choose-type';
 
 /** Leaves room for a wrong type and for gaps in the catalog. */
-const TYPE_FIT_FLOOR = 0.02;
+const TYPE_FIT_FLOOR = 0.005;
+const BACKGROUND_SALIENCY = 0.05;
 
 /** The features that tell a name on the item from a misreading, a slogan or background text. */
 export function describeMatch(name: PrintedName<unknown>, lines: TextLine[]): Features {
@@ -16,6 +17,8 @@ export function describeMatch(name: PrintedName<unknown>, lines: TextLine[]): Fe
     errorRate: name.errorCount / name.key.length,
     isEmbedded: name.isEmbedded,
     isOrdinaryWord: name.isOrdinaryWord,
+    isInSlogan: name.isInSlogan,
+    isInBackground: name.line.saliency < BACKGROUND_SALIENCY,
     isNumber: /^\d+$/.test(name.key),
     coverage: name.coverage - 1,
     confidence: name.line.confidence - 1,

@@ -78,6 +78,11 @@ describe('brand', () => {
     expect(identifyObservation('studio_couch', { textLines }).brand).toBe('');
   });
 
+  it('offers the leading brands of a type when none is legible', () => {
+    const { alternatives } = identifyObservation('running_shoe');
+    expect(alternatives).toContainEqual(expect.objectContaining({ brand: 'Nike' }));
+  });
+
   it('reads a brand that the catalog lacks from a rating plate', () => {
     expect(identifyWithText('toaster', 'VELMORA', '230V 50Hz 900W').brand).toBe('Velmora');
   });
@@ -96,6 +101,7 @@ describe('model', () => {
     const textLines = [
       createLine('STEPHEN KING', { centerY: 0.2, height: 0.12 }),
       createLine('THE SHINING', { centerY: 0.6 }),
+      createLine('A novel', { centerY: 0.8 }),
     ];
     expect(identifyObservation('book_jacket', { textLines })).toMatchObject({
       model: 'The Shining',

@@ -13,6 +13,7 @@ import {
 import { collectFacts } from './collect-facts';
 import { findRefusalCause } from './find-refusal-cause';
 import {
+  listCommonBrandAlternatives,
   listNameAlternatives,
   listTypeAlternatives,
   selectAlternatives,
@@ -78,6 +79,7 @@ function describeItem(
     },
     alternatives: selectAlternatives(identity, [
       ...listTypeAlternatives({ types, type, brand }, model),
+      ...listCommonBrandAlternatives({ types, type, brand }, typeProbability),
       ...listNameAlternatives(identity, brands.rejected, models.rejected),
     ]),
     facts: { ...collectFacts(evidence, type, identity.model), ...damageFacts },

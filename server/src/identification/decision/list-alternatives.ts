@@ -1,7 +1,7 @@
 import type { CatalogType } from '../../catalog/catalog-entries';
 import type { Identification, IdentityCandidate, ItemIdentity } from '../identification';
 import { compareProbabilities, type RankedCandidate } from './choice-model';
-import { hasTitle } from './choose-type';
+import { findTypeEvidence, hasTitle } from './choose-type';
 import type { ItemContext, ModelName } from './model-candidates';
 
 const MAX_ALTERNATIVE_COUNT = 3;
@@ -33,12 +33,26 @@ export function listNameAlternatives(
     }));
 }
 
+/** A logo without letters cannot be read, so an item with no brand is offered its type's leading ones. */
+export function listCommonBrandAlternatives(
+  item: ItemContext,
+  typeProbability: number,
+): IdentityCandidate[] {
+  const brands = item.brand ? [] : findTypeEvidence(item.types, item.type).commonBrands;
+  return brands.map(({ name, share }) => ({
+    itemType: item.type.id,
+    brand: name,
+    model: '',
+    probability: share * typeProbability,
+  }));
+}
+
 /** The next best types. Each keeps the brand, and the model where that suits the type too. */
 export function listTypeAlternatives(
   item: ItemContext,
   model: ModelName | undefined,
 ): IdentityCandidate[] {
-  const { lineage } = item.types.find(({ value }) => value.type === item.type)!.value;
+  const { lineage } = findTypeEvidence(item.types, item.type);
   const keepsModel = (type: CatalogType) => !model?.type && hasTitle(type) === hasTitle(item.type);
   return item.types
     .filter(

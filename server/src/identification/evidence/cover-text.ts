@@ -98,7 +98,9 @@ function getHeightRatio(line: TextLine, other: TextLine): number {
 }
 
 function createHeading(lines: TextLine[]): CoverHeading {
-  const text = convertToTitleCase(joinLines(lines)).replace(/^[^\p{L}\d]+|[^\p{L}\d!?)]+$/gu, '');
+  const text = convertToTitleCase(joinLines(lines))
+    .replace(/(?<=\p{L}{2}) ?& ?/gu, ' & ')
+    .replace(/^[^\p{L}\d]+|[^\p{L}\d!?)]+$/gu, '');
   return {
     text,
     lines,

@@ -1,10 +1,16 @@
 import type { Catalog } from '../../catalog/catalog';
-import type { CatalogBrand, CatalogModel } from '../../catalog/catalog-entries';
+import type { CatalogBrand, CatalogModel, CatalogType } from '../../catalog/catalog-entries';
 import { computeDotProduct } from '../math';
 import type { PhotoObservation, TextLine } from '../observation/photo-observation';
 import { AppearanceMatcher, readImageClasses, type TypeAppearance } from './appearance-matcher';
+import { type BrandShare, findCommonBrands } from './common-brands';
 import { type CoverHeading, findCoverHeadings } from './cover-text';
-import { findModelNumbers, type PrintedModelNumber } from './label-fields';
+import {
+  findModelNumbers,
+  isPackaging,
+  isRatingPlate,
+  type PrintedModelNumber,
+} from './label-fields';
 import { findIsbn } from './printed-facts';
 import { listPhrases, type PrintedName, PrintedNameFinder } from './printed-names';
 import { removeDuplicateLines } from './text-layout';
@@ -12,9 +18,9 @@ import { readTypeCues, type TypeCues } from './type-cues';
 import { TypeWordScorer, type TypeWordScores } from './type-words';
 import { ORDINARY_WORDS } from './vocabulary';
 
-export type TypeEvidence = Pick<TypeCues, 'type' | 'lineage' | 'familySize' | 'headNames'> &
+export type TypeEvidence = Pick<TypeCues, 'type' | 'lineage' | 'headNames'> &
   TypeAppearance &
-  TypeWordScores;
+  TypeWordScores & { commonBrands: BrandShare[] };
 
 /** A photo's observation in the catalog's terms. Nothing in it depends on fitted coefficients. */
 export interface PhotoEvidence extends Omit<
@@ -32,6 +38,8 @@ export interface PhotoEvidence extends Omit<
   modelNumbers: PrintedModelNumber[];
   headings: CoverHeading[];
   isbn: string | undefined;
+  /** The photo shows a rating plate or a retail box rather than the item itself. */
+  isLabelView: boolean;
 }
 
 export class EvidenceCollector {
@@ -39,17 +47,20 @@ export class EvidenceCollector {
   private readonly appearanceMatcher: AppearanceMatcher;
   private readonly wordScorer: TypeWordScorer;
   private readonly nameFinder: PrintedNameFinder;
+  private readonly commonBrandsByType: Map<CatalogType, BrandShare[]>;
 
   constructor(catalog: Catalog) {
     this.typeCues = readTypeCues(catalog);
     this.appearanceMatcher = new AppearanceMatcher(readImageClasses(), this.typeCues);
     this.wordScorer = new TypeWordScorer(this.typeCues);
     this.nameFinder = new PrintedNameFinder(catalog, ORDINARY_WORDS);
+    this.commonBrandsByType = findCommonBrands(catalog.models);
   }
 
   collectEvidence(observation: PhotoObservation): PhotoEvidence {
     const { classLogits, features, textLines, ...measurements } = observation;
     const lines = removeDuplicateLines(textLines);
+    const isbn = findIsbn(observation.barcode, textLines);
     const phrases = listPhrases(textLines);
     const appearances = this.appearanceMatcher.matchTypes(classLogits);
     const wordScores = this.wordScorer.scoreTypes(phrases);
@@ -58,11 +69,11 @@ export class EvidenceCollector {
       embedding: createEmbedding(features),
       sceneShare: this.appearanceMatcher.measureSceneShare(classLogits),
 
-      types: this.typeCues.map(({ type, lineage, familySize, headNames }, index) => ({
+      types: this.typeCues.map(({ type, lineage, headNames }, index) => ({
         type,
         lineage,
-        familySize,
         headNames,
+        commonBrands: this.commonBrandsByType.get(type) ?? [],
         ...appearances[index]!,
         ...wordScores[index]!,
       })),
@@ -71,7 +82,9 @@ export class EvidenceCollector {
       models: this.nameFinder.findModels(phrases),
       modelNumbers: findModelNumbers(lines),
       headings: findCoverHeadings(lines),
-      isbn: findIsbn(observation.barcode, textLines),
+      isbn,
+      isLabelView:
+        isRatingPlate(lines) || isPackaging(lines, observation.barcode !== null && !isbn),
     };
   }
 }

@@ -38,9 +38,13 @@ export class FuzzyNameIndex<Value> {
     const unknownSpans = spans.filter(
       span => !this.knownWords.has(span) && !this.valuesByKey.has(span),
     );
+    const mayBeMisread =
+      text.length <= MAX_FUZZY_TEXT_LENGTH && !tokens.every(token => this.knownWords.has(token));
+    const isInKnownWord = (key: string) =>
+      tokens.some(token => token.includes(key) && this.knownWords.has(token));
     const candidateKeys = new Set([
       ...spans.filter(span => this.valuesByKey.has(span)),
-      ...(text.length <= MAX_FUZZY_TEXT_LENGTH ? this.findSimilarKeys(text) : []),
+      ...(mayBeMisread ? this.findSimilarKeys(text).filter(key => !isInKnownWord(key)) : []),
     ]);
     return [...candidateKeys].flatMap(key => {
       const match = spans.includes(key)

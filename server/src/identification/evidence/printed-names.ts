@@ -16,11 +16,12 @@ export interface Phrase {
   tokens: string[];
 }
 
-export interface PrintedName<Value> extends NameMatch<Value> {
-  line: TextLine;
+export interface PrintedName<Value> extends NameMatch<Value>, Phrase {
   /** The share of its phrase that the name fills: 1 for a logo, little for a word in a slogan. */
   coverage: number;
   isOrdinaryWord: boolean;
+  /** Its phrase is three or more ordinary words: "Mind the gap". */
+  isInSlogan: boolean;
   /** A rough probability that the match is no coincidence, before the item's type is known. */
   reliability: number;
 }
@@ -75,6 +76,11 @@ export class PrintedNameFinder {
         const name = {
           ...match,
           line,
+          tokens,
+          isInSlogan:
+            tokens.length >= 3 &&
+            tokens.join('') !== match.key &&
+            tokens.every(token => this.ordinaryWords.has(token)),
           coverage: Math.min(match.key.length / tokens.join('').length, 1),
           isOrdinaryWord:
             isAmbiguous(match.value) ||
@@ -84,10 +90,16 @@ export class PrintedNameFinder {
         return { ...name, reliability: estimateReliability(name) };
       }),
     );
-    return [...groupBy(names, name => name.value).values()].map(matches =>
-      findMaxBy(matches, name => name.reliability)!,
-    );
+    return [...groupBy(names, name => name.value).values()].map(selectBestMatch);
   }
+}
+
+/** An ordinary word that has a line to itself can still belong to a stacked slogan: MIND / THE / GAP. */
+function selectBestMatch<Value>(matches: PrintedName<Value>[]): PrintedName<Value> {
+  const best = findMaxBy(matches, name => name.reliability)!;
+  const isInStackedSlogan =
+    best.isOrdinaryWord && matches.some(name => name.isInSlogan && name.tokens.includes('the'));
+  return { ...best, isInSlogan: best.isInSlogan || isInStackedSlogan };
 }
 
 function createNameIndex<Entry extends { name: string; aliases: string[] }>(

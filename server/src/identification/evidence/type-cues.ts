@@ -3,7 +3,6 @@ import { CATEGORIES } from '@tagworth/contract';
 import { z } from 'zod';
 import type { Catalog } from '../../catalog/catalog';
 import type { CatalogType } from '../../catalog/catalog-entries';
-import { groupBy } from '../../market/group-by';
 import { IDENTIFICATION_DATA_DIRECTORY, readDataRows } from '../data-files';
 
 const listSchema = z.string().transform(cell => cell.split('|').filter(Boolean));
@@ -22,8 +21,6 @@ export interface TypeCues {
   type: CatalogType;
   /** The type and its ever more general names: Chelsea boots, ankle boots, boots. */
   lineage: CatalogType[];
-  /** How many types share its most general name. */
-  familySize: number;
   /** The fitted heads that apply to it, where they exist. */
   headNames: Record<'category' | 'group' | 'family', string>;
   /** The image classes that it resembles, most typical first. */
@@ -42,18 +39,14 @@ export function readTypeCues(catalog: Catalog): TypeCues[] {
   );
   const rowsByType = new Map(rows.map(row => [row.type, row]));
 
-  const lineages = catalog.types.map(type => listLineage(type, rowsByType, catalog));
-  const families = groupBy(lineages, lineage => lineage.at(-1));
-
-  return lineages.map(lineage => {
-    const type = lineage[0]!;
+  return catalog.types.map(type => {
+    const lineage = listLineage(type, rowsByType, catalog);
     const inheritedRows = [...lineage.map(member => member.id), `@${type.group}`].flatMap(
       key => rowsByType.get(key) ?? [],
     );
     return {
       type,
       lineage,
-      familySize: families.get(lineage.at(-1))!.length,
       headNames: {
         category: `category:${type.category}`,
         group: `group:${type.group}`,
