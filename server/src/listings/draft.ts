@@ -2,6 +2,8 @@
 export interface OptionalPhrase {
   text: string;
   rank: number;
+  /** Tried when `text` does not fit. */
+  shortText?: string;
 }
 
 /** Text that is required unless the fitted title contains all of `titleTexts`. */

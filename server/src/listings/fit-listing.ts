@@ -17,12 +17,16 @@ function listOptionalPhrases(node: DraftNode): OptionalPhrase[] {
   return 'children' in node ? node.children.flatMap(listOptionalPhrases) : [node];
 }
 
-function renderNode(node: DraftNode, keptPhrases: OptionalPhrase[], title: string): string {
+function renderNode(
+  node: DraftNode,
+  keptTexts: Map<OptionalPhrase, string>,
+  title: string,
+): string {
   if (typeof node === 'string') {
     return node;
   }
   if ('rank' in node) {
-    return keptPhrases.includes(node) ? node.text : '';
+    return keptTexts.get(node) ?? '';
   }
   if ('titleTexts' in node) {
     const isInTitle = node.titleTexts.every(text =>
@@ -31,7 +35,7 @@ function renderNode(node: DraftNode, keptPhrases: OptionalPhrase[], title: strin
     return isInTitle ? '' : node.text;
   }
   const text = node.children
-    .map(child => renderNode(child, keptPhrases, title))
+    .map(child => renderNode(child, keptTexts, title))
     .filter(Boolean)
     .join(node.separator);
   return text && node.finishText ? node.finishText(text) : text;
@@ -44,17 +48,18 @@ function renderWithinLimit(
   title = '',
 ): string {
   const phrases = listOptionalPhrases(node).sort((first, second) => first.rank - second.rank);
-  const fullText = renderNode(node, phrases, title);
+  const fullText = renderNode(node, new Map(phrases.map(phrase => [phrase, phrase.text])), title);
   if (isWithinLimit(fullText)) {
     return fullText;
   }
-  const keptPhrases: OptionalPhrase[] = [];
+  const keptTexts = new Map<OptionalPhrase, string>();
   for (const phrase of phrases) {
-    if (isWithinLimit(renderNode(node, [...keptPhrases, phrase], title))) {
-      keptPhrases.push(phrase);
-    }
+    const fittingText = [phrase.text, phrase.shortText].find(
+      text => text && isWithinLimit(renderNode(node, new Map(keptTexts).set(phrase, text), title)),
+    );
+    keptTexts.set(phrase, fittingText ?? '');
   }
-  return renderNode(node, keptPhrases, title);
+  return renderNode(node, keptTexts, title);
 }
 
 function fitTitle(node: DraftNode, marketplace: Marketplace): string {

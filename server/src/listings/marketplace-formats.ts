@@ -11,16 +11,15 @@ export interface MarketplaceFormat {
   forbidsLikeNewInTitle?: boolean;
   /** A Fast Sale description has one sentence per line. */
   usesShortLines?: boolean;
+  /** Even a Fast Sale description names the item and avoids casual words for its condition. */
+  isFormal?: boolean;
   hasFollowers?: boolean;
   /** The title is the description's first line, so the next line must not repeat it. */
   showsTitleInline?: boolean;
   /** An SEO description lists the brand, model and color again, although its first sentence has them. */
   expectsFullTable?: boolean;
-  omitsForSale?: boolean;
   /** Elsewhere, shipping is either assumed or not allowed. */
   mentionsShipping?: boolean;
-  /** Alternative prefixes for the lines of item specifics. */
-  bullets: string[];
   /** Replacements for types whose names contain a word that the marketplace forbids. */
   typeReplacements?: Record<string, string>;
   /** A sentence of the seller's note that matches one of these is left out. */
@@ -34,7 +33,7 @@ const BIDDING = /\b(auction|bids?|bidder|bidding)\b/i;
 const TRADES = /(?<!\bno )\b(trades?|swaps?)\b/i;
 
 // Each of these identifies the product for the few types that have it.
-const SPECIFICATIONS: FactKey[] = ['storage', 'carrierLock', 'battery', 'edition'];
+const SPECIFICATIONS: FactKey[] = ['storage', 'carrierLock', 'battery', 'metal', 'edition'];
 
 export const MARKETPLACE_FORMATS: Record<Marketplace, MarketplaceFormat> = {
   ebay: {
@@ -43,7 +42,6 @@ export const MARKETPLACE_FORMATS: Record<Marketplace, MarketplaceFormat> = {
     usesTitleCase: true,
     forbidsLikeNewInTitle: true,
     expectsFullTable: true,
-    bullets: [''],
     forbiddenNotePatterns: [OUTSIDE_PAYMENT],
   },
   facebook: {
@@ -51,7 +49,6 @@ export const MARKETPLACE_FORMATS: Record<Marketplace, MarketplaceFormat> = {
     titleSeparators: [' - ', ', '],
     usesTitleCase: true,
     mentionsShipping: true,
-    bullets: ['• '],
   },
   poshmark: {
     titleFacts: [...SPECIFICATIONS, 'color', 'material', 'size', 'year'],
@@ -59,7 +56,6 @@ export const MARKETPLACE_FORMATS: Record<Marketplace, MarketplaceFormat> = {
     usesTitleCase: true,
     expectsFullTable: true,
     hasFollowers: true,
-    bullets: ['• '],
     forbiddenNotePatterns: [OUTSIDE_PAYMENT],
   },
   mercari: {
@@ -69,17 +65,14 @@ export const MARKETPLACE_FORMATS: Record<Marketplace, MarketplaceFormat> = {
     expectsFullTable: true,
     usesShortLines: true,
     hasFollowers: true,
-    bullets: ['- '],
     forbiddenNotePatterns: [OUTSIDE_PAYMENT, BIDDING, TRADES],
   },
   vinted: {
     titleFacts: [...SPECIFICATIONS, 'color', 'material', 'size', 'year'],
     titleSeparators: [', ', ', '],
     usesTitleCase: false,
-    omitsForSale: true,
     usesShortLines: true,
     hasFollowers: true,
-    bullets: ['', '- ', '• '],
     forbiddenNotePatterns: [OUTSIDE_PAYMENT, OTHER_MARKETPLACE, BIDDING],
   },
   depop: {
@@ -90,7 +83,6 @@ export const MARKETPLACE_FORMATS: Record<Marketplace, MarketplaceFormat> = {
     showsTitleInline: true,
     usesShortLines: true,
     hasFollowers: true,
-    bullets: ['', '- ', '• '],
     typeReplacements: { oriental_rug: 'rug' },
     forbiddenNotePatterns: [OUTSIDE_PAYMENT],
   },
@@ -99,9 +91,9 @@ export const MARKETPLACE_FORMATS: Record<Marketplace, MarketplaceFormat> = {
     titleSeparators: [', ', ', '],
     usesTitleCase: true,
     leadsWithEra: true,
+    isFormal: true,
     expectsFullTable: true,
     hasFollowers: true,
-    bullets: ['• '],
     forbiddenNotePatterns: [OUTSIDE_PAYMENT],
   },
   offerup: {
@@ -109,13 +101,11 @@ export const MARKETPLACE_FORMATS: Record<Marketplace, MarketplaceFormat> = {
     titleSeparators: [' - ', ', '],
     usesTitleCase: true,
     usesShortLines: true,
-    bullets: [''],
   },
   craigslist: {
     titleFacts: [...SPECIFICATIONS, 'size', 'measurements', 'material', 'color', 'year'],
     titleSeparators: [' - ', ', '],
     usesTitleCase: false,
     mentionsShipping: true,
-    bullets: ['- '],
   },
 };

@@ -13,7 +13,7 @@ export type Topic =
   | 'dial'
   | 'screen'
   | 'contents'
-  | 'frame'
+  | 'details'
   | 'pages'
   | 'corners'
   | 'neck';
@@ -80,6 +80,7 @@ export interface ListingContent {
   modelAbbreviation: string;
   modelReleaseYear: number | null;
   quantity: number;
+  /** The seller's year allows the word "vintage", and the item's name lacks it. */
   isVintage: boolean;
   usage: Usage;
   condition: Condition;
@@ -88,6 +89,8 @@ export interface ListingContent {
   fault: Fault | null;
   damage: Damage | null;
   flaws: string;
+  /** The seller answered "none", and nothing else contradicts that. */
+  hasNoFlaws: boolean;
   /** In reading order. */
   details: Detail[];
   price: number | null;

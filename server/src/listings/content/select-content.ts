@@ -7,7 +7,7 @@ import type { ListingContent } from './listing-content';
 import { selectDetails } from './select-details';
 import { selectIdentity } from './select-identity';
 import { selectDeliveryTerm, selectNote } from './select-terms';
-import { cleanSellerText, isEmptyAnswer, joinLines } from './seller-text';
+import { cleanSellerText, isEmptyAnswer, isNegativeAnswer, joinLines } from './seller-text';
 import { getTypeTraits } from './type-traits';
 
 function selectPrice(request: ListingRequest, type: CatalogType, rate: number): number | null {
@@ -31,23 +31,31 @@ export function selectContent(
   const type = catalog.getType(format.typeReplacements?.[itemType.id] ?? itemType.id);
   const { usage, operation, topic, unmeasuredTopic = topic } = getTypeTraits(type);
 
+  const identity = selectIdentity(item, type, catalog, marketplace);
+  const nameSaysVintage = /vintage/i.test(`${identity.brand} ${identity.model} ${type.id}`);
   const price = selectPrice(request, type, rate);
   const flaws = joinLines(cleanSellerText(facts.flaws, marketplace), '; ');
+  const fault = facts.working === 'partly' || facts.working === 'no' ? facts.working : null;
   const isRegularSeller =
     profile.categories.includes(item.category) && profile.marketplaces.includes(marketplace);
 
   return {
     type,
-    ...selectIdentity(item, type, catalog, marketplace),
+    ...identity,
     quantity: item.quantity,
-    isVintage: hasVintageYear(facts),
+    isVintage: hasVintageYear(facts) && !nameSaysVintage,
     usage,
     condition: item.condition,
     // Saying that a new item works would cast doubt on its being new.
     operation: facts.working === 'yes' && item.condition !== 'new' ? operation : null,
-    fault: facts.working === 'partly' || facts.working === 'no' ? facts.working : null,
+    fault,
     damage: facts.damage ?? null,
     flaws: isEmptyAnswer(flaws) ? '' : flaws,
+    hasNoFlaws:
+      isNegativeAnswer(flaws) &&
+      !facts.damage &&
+      !fault &&
+      ['like_new', 'good'].includes(item.condition),
     details: selectDetails(facts, type, catalog, marketplace),
     price,
     topic: facts.measurements ? topic : unmeasuredTopic,

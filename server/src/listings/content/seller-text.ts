@@ -7,24 +7,34 @@ const LINK_OR_EMAIL = /(?:https?:\/\/|www\.)[!-~]+|[\w.+-]+@[\w-]+(?:\.[\w-]+)+/
 // Requires a country code or separators, so that an ISBN or a part number does not match.
 const PHONE_NUMBER = /\+\d[\d ().-]{7,}\d|(?<![\w-])\(?\d{3}\)?[ .-]\d{3,4}[ .-]\d{4}(?![\w-])/g;
 
-// Answers that mean "nothing to state", in the 12 languages.
 // prettier-ignore
-const EMPTY_ANSWERS = new Set([
-  'n/a', 'na', 'no', 'none', 'nothing', 'unknown', 'not sure', "don't know", 'idk', 'tbd', 'null',
-  'undefined', 'no flaws', 'unbranded', 'no brand', 'generic', 'ninguno', 'ninguna', 'nada',
-  'desconocido', 'sin marca', 'aucun', 'aucune', 'rien', 'inconnu', 'sans marque', 'keine', 'nein',
-  'unbekannt', 'ohne marke', 'nessuno', 'nessuna', 'sconosciuto', 'senza marca', 'nenhum',
-  'nenhuma', 'não', 'sem marca', 'geen', 'onbekend', 'merkloos', 'brak', 'nie', 'bez marki', 'yok',
-  'bilinmiyor', 'markasız', 'なし', '特になし', '不明', 'ノーブランド', '없음', '모름', '无', '没有', '未知',
-]);
+const NEGATIVE_ANSWERS = [
+  'no', 'none', 'nothing', 'no flaws', 'ninguno', 'ninguna', 'nada', 'aucun', 'aucune', 'rien',
+  'keine', 'nein', 'nessuno', 'nessuna', 'nenhum', 'nenhuma', 'não', 'geen', 'brak', 'nie', 'yok',
+  'なし', '特になし', '없음', '无', '没有',
+];
+// prettier-ignore
+const UNKNOWN_ANSWERS = [
+  'n/a', 'na', 'unknown', 'not sure', "don't know", 'idk', 'tbd', 'unbranded', 'no brand', 'generic',
+  'desconocido', 'sin marca', 'inconnu', 'sans marque', 'unbekannt', 'ohne marke', 'sconosciuto',
+  'senza marca', 'sem marca', 'onbekend', 'merkloos', 'bez marki', 'bilinmiyor', 'markasız', '不明',
+  'ノーブランド', '모름', '未知',
+];
 
+function normalizeAnswer(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/[.!。]+$/, '')
+    .replace('’', "'");
+}
+
+export function isNegativeAnswer(text: string): boolean {
+  return NEGATIVE_ANSWERS.includes(normalizeAnswer(text));
+}
+
+/** Whether the text means that there is nothing to state: "none", "n/a". */
 export function isEmptyAnswer(text: string): boolean {
-  return EMPTY_ANSWERS.has(
-    text
-      .toLowerCase()
-      .replace(/[.!。]+$/, '')
-      .replace('’', "'"),
-  );
+  return isNegativeAnswer(text) || UNKNOWN_ANSWERS.includes(normalizeAnswer(text));
 }
 
 /** For the seller's note, where any run of nine digits is a phone or account number. */

@@ -15,7 +15,7 @@ export interface TypeTraits {
   author: 'author' | 'artist';
   operation: Operation;
   /**
-   * `ignored`: the color in the photo is only the cover's or the box's.
+   * `ignored`: the color in the photo is only that of the cover, the box or the finish.
    * `metallic`: "gold" or "silver" beside the name would be read as the metal.
    */
   color: 'stated' | 'ignored' | 'metallic';
@@ -96,7 +96,7 @@ const GROUP_TRAITS: Record<TypeGroup, TypeTraits> = {
   audio: GOODS,
   headphones: { ...GOODS, topic: 'closeUps' },
   camera: GOODS,
-  optics: { ...GOODS, topic: 'lenses' },
+  optics: { ...GOODS, topic: 'closeUps' },
   wearable: { ...HANDHELD, usage: 'worn', topic: 'closeUps' },
   home_electronics: GOODS,
   electronics_accessory: GOODS,
@@ -130,7 +130,7 @@ const GROUP_TRAITS: Record<TypeGroup, TypeTraits> = {
   major_appliance: { ...GOODS, unmeasuredTopic: 'dimensions' },
   personal_care_appliance: GOODS,
 
-  bicycle: { ...GOODS, topic: 'frame', size: 'frameSize' },
+  bicycle: { ...GOODS, topic: 'closeUps', size: 'frameSize' },
   wheeled_gear: { ...GOODS, topic: 'closeUps' },
   fitness_machine: { ...GOODS, unmeasuredTopic: 'dimensions' },
   camping_gear: GOODS,
@@ -157,7 +157,7 @@ const GROUP_TRAITS: Record<TypeGroup, TypeTraits> = {
 
   string_instrument: { ...INSTRUMENT, topic: 'neck' },
   keyboard_instrument: INSTRUMENT,
-  wind_instrument: { ...INSTRUMENT, color: 'metallic' },
+  wind_instrument: { ...INSTRUMENT, color: 'ignored' },
   percussion: INSTRUMENT,
   music_electronics: GOODS,
   music_accessory: GOODS,
@@ -166,6 +166,11 @@ const GROUP_TRAITS: Record<TypeGroup, TypeTraits> = {
 /** Types that their group's traits would misdescribe. */
 const TYPE_TRAITS: Record<string, Partial<TypeTraits>> = {
   glasses_case: GOODS,
+  perfume: { color: 'ignored' },
+  body_mist: { color: 'ignored' },
+  skin_care: { color: 'ignored' },
+  hair_care: { color: 'ignored' },
+  feature_phone: { isKnownByModel: false },
   loose_gemstone: { usage: 'displayed', topic: 'closeUps' },
   kids_bike: { size: 'objectSize' },
   zither: { topic: 'closeUps' },

@@ -46,7 +46,9 @@ function createTypeNode(builder: SentenceBuilder): DraftNode {
     return createPhrase(builder, name.noun.text, RANKS.terms);
   }
   const phrase = createPhrase(builder, type, RANKS.typeName);
-  return model ? phrase : phrase.text;
+  // "Shoes" is better than nothing when "Dance Shoes" does not fit.
+  const shortText = builder.language === 'en' ? phrase.text.split(' ').at(-1) : undefined;
+  return model ? { ...phrase, shortText } : phrase.text;
 }
 
 function createNameNodes(
@@ -55,7 +57,7 @@ function createNameNodes(
   nameDetails: WordedDetail[],
 ): NameNodes {
   const { content, name, wording } = builder;
-  const { brand, model, metal } = name.parts;
+  const { brand, model } = name.parts;
   const setText = builder.fillTemplate(wording.title.set, { count: `${content.quantity}` });
 
   return {
@@ -63,7 +65,7 @@ function createNameNodes(
     vintage: createPhrase(builder, era, RANKS.fact),
     brand,
     model,
-    metal: createPhrase(builder, metal, RANKS.essentialFact),
+
     type: createTypeNode(builder),
     ...Object.fromEntries(
       nameDetails.map(detail => [detail.factKey, createDetailPhrase(builder, detail)]),
@@ -85,7 +87,7 @@ export function draftTitle(builder: SentenceBuilder, details: WordedDetail[]): D
   const getNodes = (parts: NamePart[]) => parts.map(part => nameNodes[part] ?? '');
   const productName = joinNodes(' ', getNodes(order));
   const authorText = author && builder.fillTemplate(wording.title.author, { author });
-  const showsSynonym = style === 'seo' && !isTitled && !author;
+  const showsSynonym = style === 'seo' && format.expectsFullTable && !isTitled && !author;
   const synonym = showsSynonym ? content.modelAbbreviation || findSynonym(builder) : '';
 
   const heading = joinNodes(hasSeparators ? ' / ' : ' ', [
@@ -94,7 +96,6 @@ export function draftTitle(builder: SentenceBuilder, details: WordedDetail[]): D
   ]);
   const facts = [
     { text: platform, rank: RANKS.essentialFact },
-
     ...getNodes((['vintage', 'set'] as const).filter(part => !order.includes(part))),
     ...trailingDetails.map(detail => createDetailPhrase(builder, detail)),
   ];

@@ -1,67 +1,74 @@
 import { type DraftNode, joinNodes } from '../draft';
 import type { SentenceBuilder } from './sentence-builder';
 import { wordInvitation, wordTerms } from './word-closing';
-import { hasSevereDefect, wordCondition } from './word-condition';
-import { describeItem, type WordedDetail } from './word-details';
+import { addWorking, hasSevereDefect, wordCondition } from './word-condition';
+import type { WordedDetail } from './word-details';
+import { partitionDetails, wordItemUnlessInTitle, wordSummary } from './word-item';
 
 /** With this many facts there is enough to say without repeating the title. */
-const MIN_FACTS_TO_OMIT_NAME = 3;
+const MIN_FACTS_TO_RELY_ON_TITLE = 4;
 
-/** The item, with the facts that a title can hold, and its condition. */
-function wordSummary(builder: SentenceBuilder, titleDetails: WordedDetail[]): DraftNode {
-  const { content, name } = builder;
-  const { fastSale } = builder.wording;
-  const { phrase, isGradeOnly, sentences } = wordCondition(builder, fastSale);
-  const phrases = titleDetails.map(detail => detail.phrase);
-  const factCount = [...content.details, content.operation, content.fault, content.flaws].filter(
-    Boolean,
-  ).length;
-  const canOmitName = factCount >= MIN_FACTS_TO_OMIT_NAME || builder.format.showsTitleInline;
-
-  const condition = content.operation
-    ? builder.fillTemplate(fastSale.working, { condition: phrase })
-    : phrase;
-
-  if (!canOmitName && condition.startsWith(phrase) && (isGradeOnly || phrases.length === 0)) {
-    const summary = builder.finishSentence(describeItem(builder, [...phrases, condition]));
-    return builder.joinSentences([summary, ...sentences]);
+function canRelyOnTitle({ content, format }: SentenceBuilder, details: WordedDetail[]): boolean {
+  if (format.showsTitleInline || format.isFormal) {
+    return !format.isFormal;
   }
-  const item = builder.finishSentence(describeItem(builder, phrases));
-  const titleTexts = [
-    ...Object.values(name.parts),
-    ...titleDetails.map(detail => detail.keyword),
-    content.quantity > 1 ? `${content.quantity}` : '',
-  ];
+  const facts = [...details, content.operation, content.fault, content.flaws].filter(Boolean);
+  // "From 2019, like new" reads well without the name. "Leather upper, like new" does not.
+  const needsName = partitionDetails(details, false).itemDetails.some(
+    ({ factKey, keyword }) => !keyword && factKey !== 'year',
+  );
+  return facts.length >= MIN_FACTS_TO_RELY_ON_TITLE && !needsName;
+}
+
+function wordBody(builder: SentenceBuilder, details: WordedDetail[]): DraftNode {
+  const { fastSale, premium, punctuation } = builder.wording;
+  const reliesOnTitle = canRelyOnTitle(builder, details);
+  const { itemDetails, detailSentences } = partitionDetails(details, reliesOnTitle);
+  const style = builder.format.isFormal ? premium : fastSale;
+  const { phrase, sentences } = wordCondition(builder, style);
+  const condition = addWorking(builder, fastSale, phrase);
+  if (!reliesOnTitle) {
+    return builder.joinSentences([
+      wordSummary(builder, itemDetails, condition),
+      ...sentences,
+      ...detailSentences,
+    ]);
+  }
+
+  // Facts that no title holds share the condition's sentence: "From 2019, in good shape".
+  const otherPhrases = itemDetails.filter(detail => !detail.keyword).map(detail => detail.phrase);
   return builder.joinSentences([
-    canOmitName ? { text: item, titleTexts } : item,
-    builder.finishSentence(condition),
+    wordItemUnlessInTitle(
+      builder,
+      itemDetails.filter(detail => detail.keyword),
+    ),
+    builder.finishSentence([...otherPhrases, condition].join(punctuation.listSeparator)),
     ...sentences,
+    ...detailSentences,
   ]);
 }
 
-/** The price first, then only what the title does not say, and an invitation to reply. */
+/** The price first, then little more than what the title does not say, and an invitation to reply. */
 export function draftFastSaleDescription(
   builder: SentenceBuilder,
   details: WordedDetail[],
 ): DraftNode {
   const { content, format, priceText, voice } = builder;
   const { fastSale } = builder.wording;
-  const otherDetails = details.filter(detail => !detail.isInName);
-  const titleDetails = otherDetails.filter(detail => detail.keyword && detail.phrase);
 
-  const lead = builder.selectSentence(priceText ? fastSale.leads : fastSale.leadsWithoutPrice);
-  const body = builder.joinSentences([
-    wordSummary(builder, titleDetails),
-    ...otherDetails
-      .filter(detail => !titleDetails.includes(detail))
-      .map(({ sentence, rank }) => ({ text: sentence, rank })),
+  // "Hoping to sell fast" would invite the offers that a firm price refuses.
+  const firmLeads = content.offerTerm === 'firm' ? fastSale.firmLeads : undefined;
+  const lead = builder.selectSentence(
+    firmLeads ?? (priceText ? fastSale.leads : fastSale.leadsWithoutPrice),
+  );
+  const body = wordBody(builder, details);
+  const invitation = wordInvitation(builder, voice.fastSale);
+  const text =
+    format.usesShortLines && !hasSevereDefect(content)
+      ? joinNodes('\n', [lead, body, invitation])
+      : builder.joinSentences([lead, body, invitation]);
+  return joinNodes('\n\n', [
+    text,
+    wordTerms(builder, [content.deliveryTerm, firmLeads ? null : content.offerTerm]),
   ]);
-  const closing = builder.joinSentences([
-    wordInvitation(builder, voice.fastSale),
-    wordTerms(builder, [content.deliveryTerm, content.offerTerm]),
-  ]);
-
-  return format.usesShortLines && !hasSevereDefect(content)
-    ? joinNodes('\n', [lead, body, closing])
-    : joinNodes('\n\n', [builder.joinSentences([lead, body]), closing]);
 }

@@ -10,8 +10,13 @@ export function formatPrice(
 ): string {
   const template = grammar.priceFormats?.[currency];
   if (template) {
+    // Chinese sellers write no thousands separator.
+    const useGrouping = language !== 'zh';
     const minimumFractionDigits = Number.isInteger(amount) ? 0 : 2;
-    return template.replace('{amount}', amount.toLocaleString(language, { minimumFractionDigits }));
+    return template.replace(
+      '{amount}',
+      amount.toLocaleString(language, { minimumFractionDigits, useGrouping }),
+    );
   }
   // An ISO 4217 code starts with its region's code. Intl ignores a region that it has no data for.
   const locale = `${language}-${currency.slice(0, 2)}`;

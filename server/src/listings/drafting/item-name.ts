@@ -1,14 +1,12 @@
-import { type FactKey, isColor, type Language } from '@tagworth/contract';
+import type { FactKey, Language } from '@tagworth/contract';
 import type { TypeNoun } from '../../catalog/catalog-rows';
-import { tokenizeText } from '../../catalog/normalize-text';
 import type { ListingContent } from '../content/listing-content';
 import { containsWords } from '../text-matching';
+import { findPluralNoun } from '../wording/plural-nouns';
 import type { NamePart, Template, Wording } from '../wording/wording';
 import { lowercaseFirstLetter } from './letter-case';
+import { getNameFacts, NAME_FACT_KEYS, type NameFacts } from './name-facts';
 import { renderTemplate, type Slots } from './template';
-
-const NAME_FACT_KEYS = ['author', 'platform', 'color', 'metal', 'material'] as const;
-type NameFacts = Record<(typeof NAME_FACT_KEYS)[number], string>;
 
 export interface ItemName {
   /** The type's name as it reads inside a sentence, plural for a set where the language allows. */
@@ -22,58 +20,15 @@ export interface ItemName {
   canFollowArticle: boolean;
 }
 
-const MATERIAL_IN_TYPE_NAME =
-  /\b(cashmere|denim|flannel|fleece|fur|glass|gold|iron|leather|pearl|silk|silver|stoneware|vinyl)\b/;
-
 function getTypeNoun(content: ListingContent, language: Language, { grammar }: Wording): TypeNoun {
-  const noun = content.type.nouns[language];
-  const heading = grammar.typeNames?.[content.type.id] ?? noun.text;
-  const text = lowercaseFirstLetter(heading, language, grammar);
-  return content.quantity > 1 && !noun.isPlural && grammar.pluralizeNoun
-    ? { ...noun, text: grammar.pluralizeNoun(text), isPlural: true }
-    : { ...noun, text };
-}
-
-/** The facts that read as part of the name. The others are empty. */
-function getNameFacts(
-  content: ListingContent,
-  noun: TypeNoun,
-  language: Language,
-  wording: Wording,
-): NameFacts {
-  const { brand, model, details } = content;
-  const { colors, grammar, metals } = wording;
-
-  function getText(factKey: FactKey, { isModifier = false } = {}): string {
-    const detail = details.find(candidate => candidate.factKey === factKey && candidate.isPhrase);
-    switch (detail?.source) {
-      case 'color':
-        return renderTemplate(colors[detail.color], {}, noun, grammar);
-      case 'metal':
-        return renderTemplate(metals[detail.metal], {}, noun, grammar);
-      case 'text':
-        if (!isModifier) {
-          return detail.text;
-        }
-        return detail.kind !== 'medium' && grammar.modifierPattern?.test(detail.text)
-          ? lowercaseFirstLetter(detail.text, language, grammar)
-          : '';
-      default:
-        return '';
-    }
-  }
-
-  const metal = getText('metal');
-  const namesMaterial = metal !== '' || MATERIAL_IN_TYPE_NAME.test(noun.text);
-  // "Gray Blue Yeti" would read as two colors.
-  const namesColor = tokenizeText(`${brand} ${model}`).some(isColor);
-  return {
-    author: getText('author'),
-    platform: getText('platform'),
-    color: namesColor ? '' : getText('color', { isModifier: true }),
-    metal,
-    material: model || namesMaterial ? '' : getText('material', { isModifier: true }),
-  };
+  const { type, quantity } = content;
+  const noun = type.nouns[language];
+  const text = lowercaseFirstLetter(grammar.typeNames?.[type.id] ?? noun.text, language, grammar);
+  const plural =
+    quantity > 1 &&
+    !noun.isPlural &&
+    (grammar.pluralizeNoun?.(text) ?? findPluralNoun(type.id, language));
+  return plural ? { ...noun, text: plural, isPlural: true } : { ...noun, text };
 }
 
 /** "REP Fitness" and "fitness accessory" make "REP Fitness accessory". */
@@ -95,8 +50,7 @@ function getTypePart(
     return isImplied && quantity === 1 ? '' : typeName;
   }
   // "Detroit Jacket" needs no "work jacket" after it.
-  const modelNamesType =
-    containsWords(model, typeName) || tokenizeText(model).at(-1) === tokenizeText(typeName).at(-1);
+  const modelNamesType = containsWords(model, typeName.split(' ').at(-1) ?? '');
   return modelNamesType || (namedBy === 'model' && quantity === 1) ? '' : typeName;
 }
 
@@ -121,17 +75,24 @@ function getNameParts(
   };
 }
 
+/** Chinese puts no space beside a Chinese character. */
+function joinNameParts(text: string, part: string, language: Language): string {
+  const isUnspaced =
+    language === 'zh' && /[\p{Script=Han}》]/u.test(text.slice(-1) + part.charAt(0));
+  return !text || isUnspaced ? text + part : `${text} ${part}`;
+}
+
 export function createItemName(
   content: ListingContent,
   language: Language,
   wording: Wording,
 ): ItemName {
   const { names, grammar } = wording;
-  const { authored, authoredBeforeVowel = authored } = names;
+  const { authored, authoredBeforeVowel = authored, set, pair = set } = names;
   const noun = getTypeNoun(content, language, wording);
-  const facts = getNameFacts(content, noun, language, wording);
+  const facts = getNameFacts({ content, noun, language, wording });
   const parts = getNameParts(content, noun, facts, language);
-  const { color, author, platform } = parts;
+  const { color, year, author, platform } = parts;
   const isTitled = content.namedBy === 'title';
 
   /** Returns `name` unchanged when a value in `slots` is empty. */
@@ -146,14 +107,17 @@ export function createItemName(
     color: '',
   };
   const productName = names.order
-    .map(part => orderedParts[part])
+    .map(part => orderedParts[part] ?? '')
     .filter(Boolean)
-    .join(' ');
+    .reduce((text, part) => joinNameParts(text, part, language), '');
 
   let name = extendName(productName, names.colored, { color });
+  name = extendName(name, names.vintage ?? '', { year });
   name = extendName(name, /^[AEIOUÉ]/.test(author) ? authoredBeforeVowel : authored, { author });
   name = extendName(name, names.forPlatform, { platform });
-  name = extendName(name, names.set, { count: content.quantity > 1 ? `${content.quantity}` : '' });
+  name = extendName(name, content.quantity === 2 && !content.type.nouns.en.isPlural ? pair : set, {
+    count: content.quantity > 1 ? `${content.quantity}` : '',
+  });
 
   return {
     noun,

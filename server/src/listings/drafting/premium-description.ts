@@ -1,37 +1,56 @@
 import { type DraftNode, joinNodes } from '../draft';
+import type { Template } from '../wording/wording';
 import type { SentenceBuilder } from './sentence-builder';
 import { wordInvitation, wordTerms } from './word-closing';
 import { wordCondition, type WordedCondition } from './word-condition';
-import { describeItem, type WordedDetail } from './word-details';
+import type { WordedDetail } from './word-details';
+import { describeItem, partitionDetails, wordItemUnlessInTitle } from './word-item';
 
 /** The item, its facts and its condition, in one or two sentences. */
 function wordIntro(
   builder: SentenceBuilder,
-  phrases: string[],
-  condition: WordedCondition,
-): string {
-  const { content, name } = builder;
-  const { premium, punctuation } = builder.wording;
-  const wordPredicate = (forms: Record<'predicate' | 'working', string>) =>
+  details: WordedDetail[],
+  { phrase, isGradeOnly }: WordedCondition,
+): DraftNode {
+  const { content, format, name } = builder;
+  const { grammar, premium, punctuation } = builder.wording;
+  const wordPredicate = (forms: Record<'predicate' | 'working', Template>) =>
     builder.fillTemplate(content.operation ? forms.working : forms.predicate, {
-      condition: condition.phrase,
+      condition: phrase,
     });
-  const item = describeItem(builder, phrases);
-  const fitsOneSentence = condition.isGradeOnly && phrases.length <= 1;
+  const conditionSentence = builder.capitalizeText(wordPredicate(premium.withPronoun ?? premium));
+  if (format.showsTitleInline) {
+    return builder.joinSentences([
+      wordItemUnlessInTitle(builder, details),
+      builder.finishSentence(isGradeOnly ? phrase : conditionSentence),
+    ]);
+  }
+
+  const item = describeItem(builder, details);
+  // "In beige, in good condition" stutters.
+  const endsInPreposition = grammar.prepositionPattern?.test(details.at(-1)?.phrase ?? '');
+  const fitsOneSentence = isGradeOnly && !endsInPreposition;
   const slots = {
     name: item,
     noun: name.canFollowArticle ? item : '',
     bareName: name.fullName,
-    facts: phrases.join(punctuation.listSeparator),
-    condition: condition.isGradeOnly ? condition.phrase : '',
-    summary: condition.isGradeOnly ? describeItem(builder, [...phrases, condition.phrase]) : '',
+    facts: details.map(detail => detail.phrase).join(punctuation.listSeparator),
+    condition: isGradeOnly ? phrase : '',
+    summary: fitsOneSentence ? describeItem(builder, details, phrase) : '',
     predicate: wordPredicate(premium),
-    Predicate: fitsOneSentence
-      ? ''
-      : builder.capitalizeText(wordPredicate(premium.withPronoun ?? premium)),
+    // A second sentence for the grade alone would be a stub.
+    Predicate: fitsOneSentence && details.length <= 1 ? '' : conditionSentence,
   };
-  const shortIntro = phrases.length === 0 ? builder.selectSentence(premium.intros, slots) : '';
+  const shortIntro = details.length === 0 ? builder.selectSentence(premium.intros, slots) : '';
   return shortIntro || builder.selectSentence(premium.detailedIntros, slots);
+}
+
+/** An unpriced listing has no price sentence to vary, so Regenerate varies its topic instead. */
+function selectTopic(builder: SentenceBuilder): string {
+  const { content, priceText, wording } = builder;
+  const { photos, closeUps, details } = wording.topics;
+  const topic = wording.topics[content.topic];
+  return priceText ? topic : builder.selectPhrase([...new Set([topic, photos, closeUps, details])]);
 }
 
 function wordPrice(builder: SentenceBuilder): string {
@@ -48,18 +67,15 @@ export function draftPremiumDescription(
   builder: SentenceBuilder,
   details: WordedDetail[],
 ): DraftNode {
-  const { content, priceText, voice, wording } = builder;
-  const otherDetails = details.filter(detail => !detail.isInName);
-  const phrases = otherDetails.map(detail => detail.phrase).filter(Boolean);
+  const { content, format, priceText, voice, wording } = builder;
+  const { itemDetails, detailSentences } = partitionDetails(details, !!format.showsTitleInline);
   const condition = wordCondition(builder, wording.premium);
 
   const itemParagraph = builder.joinSentences([
-    wordIntro(builder, phrases, condition),
+    wordIntro(builder, itemDetails, condition),
     ...condition.sentences,
-    ...otherDetails
-      .filter(detail => !detail.phrase)
-      .map(({ sentence, rank }) => ({ text: sentence, rank })),
-    wordInvitation(builder, voice.premium),
+    ...detailSentences,
+    wordInvitation(builder, voice.premium, selectTopic(builder)),
   ]);
   const saleParagraph = builder.joinSentences([
     wordPrice(builder),

@@ -48,7 +48,8 @@ export function draftTags(builder: SentenceBuilder, details: WordedDetail[]): st
     }),
     combineParts({ brand, type }),
     namedBy === 'title' ? brand : combineParts({ brand, model }),
-    combineParts({ color: getKeyword('color'), type }),
+    isVintage ? builder.fillTemplate(wording.title.vintage).trim() : '',
+    wording.names.order.includes('color') ? combineParts({ color: getKeyword('color'), type }) : '',
     combineParts({ metal: name.parts.metal, type }),
     combineParts({ material: getKeyword('material').replace(/^100 ?% /, ''), type }),
   ];

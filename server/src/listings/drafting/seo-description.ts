@@ -1,139 +1,117 @@
 import { type DraftNode, joinNodes, RANKS } from '../draft';
-import { capitalizeFirstLetter, lowercaseFirstLetter } from './letter-case';
-import { findSynonym } from './search-terms';
+import { capitalizeFirstLetter } from './letter-case';
 import type { SentenceBuilder } from './sentence-builder';
+import { createDetailRow, createFlawRow, createIdentityRows, type Row } from './seo-rows';
 import { wordInvitation, wordTerms } from './word-closing';
 import {
+  addWorking,
   hasSevereDefect,
   hasUnexplainedWear,
   wordCondition,
   wordDamage,
   wordGrade,
 } from './word-condition';
-import { describeItem, type WordedDetail } from './word-details';
+import type { WordedDetail } from './word-details';
+import { wordItemUnlessInTitle, wordSummary } from './word-item';
 
-/** One item specific. It is required when it has no `rank`, and left out when `value` is empty. */
-interface Row {
-  label: string;
-  value: string;
-  rank?: number;
+const BULLETS = ['', '- ', '• '];
+
+/** The first paragraph, and the rows for what it leaves unsaid about the condition. */
+interface Opening {
+  sentences: DraftNode[];
+  conditionRow?: Row;
+  flawRow?: Row;
 }
 
-/** They repeat the first sentence, so only marketplaces that expect a full table get them. */
-function createIdentityRows(builder: SentenceBuilder): Row[] {
-  const { content, language, wording } = builder;
-  const { labels, grammar } = wording;
-  const { type, brand, model, modelAbbreviation } = content;
-  // A book has a title and a coin has a mint, not a model or a brand.
-  if (content.namedBy === 'title' || type.group === 'coin_stamp') {
-    return [];
-  }
-  const synonym = findSynonym(builder);
-  const typeName = grammar.typeNames?.[type.id] ?? type.names[language];
-  const hasTypeRow = !content.hasGenericType && (brand || model || synonym);
-  return [
-    { label: labels.brand, value: brand },
-    { label: labels.model, value: model + (modelAbbreviation && ` (${modelAbbreviation})`) },
-    { label: labels.type, value: hasTypeRow ? typeName + (synonym && ` / ${synonym}`) : '' },
-  ].map(row => ({ ...row, rank: RANKS.synonym }));
+function summarizeItem(builder: SentenceBuilder, condition: string): DraftNode[] {
+  return builder.format.showsTitleInline
+    ? [wordItemUnlessInTitle(builder, []), builder.finishSentence(condition)]
+    : [wordSummary(builder, [], condition)];
 }
 
-function createDetailRow({ language }: SentenceBuilder, detail: WordedDetail): Row {
-  const value = capitalizeFirstLetter(detail.value, language);
-  // "Length 28 in" brings its own label.
-  const [, label = detail.label, figure = value] =
-    (detail.factKey === 'measurements' && /^(\p{L}[\p{L} ]{2,20}):? (\d[^,]*)$/u.exec(value)) || [];
-  return { label, value: label && figure, rank: detail.rank };
+/** The name with the whole condition, flaws included. */
+function wordCompleteOpening(builder: SentenceBuilder): Opening {
+  const { fastSale, seo } = builder.wording;
+  const style = seo.intros ? fastSale : { ...fastSale, ...seo };
+  const { phrase, sentences } = wordCondition(builder, style);
+  return {
+    sentences: [...summarizeItem(builder, addWorking(builder, style, phrase)), ...sentences],
+  };
 }
 
-function createConditionRow(builder: SentenceBuilder): Row {
-  const { content, language } = builder;
+function wordTableOpening(builder: SentenceBuilder): Opening {
+  const { content, format, language, name } = builder;
   const { labels, punctuation, seo } = builder.wording;
-  let condition = wordGrade(builder, seo.conditions);
-  // General wear qualifies the grade; it is not a defect of its own.
   const wear = content.damage === 'wear' ? wordDamage(builder).name : '';
-  if (wear) {
-    condition += punctuation.listSeparator + wear;
+  const grade = wordGrade(builder, seo.conditions) + (wear && punctuation.listSeparator + wear);
+  const qualifiedGrade = hasUnexplainedWear(content)
+    ? builder.fillTemplate(seo.seePhotos, { condition: grade })
+    : grade;
+  const condition = addWorking(builder, seo, qualifiedGrade);
+  const flawRow = createFlawRow(builder);
+  if (!seo.intros) {
+    return { sentences: summarizeItem(builder, condition), flawRow };
   }
-  if (hasUnexplainedWear(content)) {
-    condition = builder.fillTemplate(seo.seePhotos, { condition });
-  }
-  if (content.operation) {
-    condition = builder.fillTemplate(seo.working, { condition });
-  }
-  return { label: labels.condition, value: capitalizeFirstLetter(condition, language) };
-}
 
-function createFlawRow(builder: SentenceBuilder): Row {
-  const { content, language } = builder;
-  const { grammar, labels, punctuation, seo } = builder.wording;
-  const damage = content.damage === 'wear' ? '' : wordDamage(builder).name;
-  let flaws = content.flaws;
-  if (damage && flaws) {
-    flaws = damage + punctuation.listSeparator + lowercaseFirstLetter(flaws, language, grammar);
-  } else if (damage) {
-    flaws = builder.fillTemplate(seo.seePhotos, { condition: damage });
-  }
-  return { label: labels.flaws, value: capitalizeFirstLetter(flaws, language) };
-}
-
-function createConditionRows(builder: SentenceBuilder): Row[] {
-  if (!hasSevereDefect(builder.content)) {
-    return [createConditionRow(builder), createFlawRow(builder)];
-  }
-  // The first sentence has the grade and the flaws, but does not say that the item works.
-  return builder.content.operation ? [createConditionRow(builder)] : [];
-}
-
-function wordIntro(builder: SentenceBuilder): DraftNode {
-  const { content, format, name, wording } = builder;
-  if (hasSevereDefect(content)) {
-    const { phrase, sentences } = wordCondition(builder, wording.premium);
-    return builder.joinSentences([
-      builder.finishSentence(describeItem(builder, [phrase])),
-      ...sentences,
-    ]);
-  }
-  const nameSentence = builder.finishSentence(name.fullName);
-  if (format.showsTitleInline) {
-    return { text: nameSentence, titleTexts: Object.values(name.parts) };
-  }
-  const { intros, usedIntros = intros } = wording.seo;
   const isUsed =
-    content.condition !== 'new' && content.usage !== 'displayed' && name.canFollowArticle;
-  return format.omitsForSale ? nameSentence : builder.selectSentence(isUsed ? usedIntros : intros);
+    !content.condition.endsWith('new') && content.usage !== 'displayed' && name.canFollowArticle;
+  const intro = format.showsTitleInline
+    ? wordItemUnlessInTitle(builder, [])
+    : builder.selectSentence((isUsed && seo.usedIntros) || seo.intros);
+  const conditionRow = {
+    label: labels.condition,
+    value: capitalizeFirstLetter(condition, language),
+  };
+  return { sentences: [intro], conditionRow, flawRow };
+}
+
+function formatRows(builder: SentenceBuilder, rows: Row[]): DraftNode {
+  const bullet = (rows.length > 1 && builder.selectOption(BULLETS)) || '';
+  const lines = rows.map(({ label, value, rank }) => {
+    const text = bullet + builder.labelValue(label, value);
+    return rank === undefined ? text : { text, rank };
+  });
+  return joinNodes('\n', lines);
 }
 
 /** One sentence with the searchable name, then the item specifics as lines. */
 export function draftSeoDescription(builder: SentenceBuilder, details: WordedDetail[]): DraftNode {
   const { content, format, priceText, voice } = builder;
   const { labels } = builder.wording;
+  const statements = details.filter(({ label, isInName }) => !label && !isInName);
+  // A table that would only repeat the first sentence is padding.
+  const hasTable =
+    details.some(({ label, isInName }) => label && !isInName) ||
+    (format.expectsFullTable && content.brand && content.model);
+  const hasFullTable = hasTable && format.expectsFullTable;
+  const rowDetails = details.filter(({ label, isInName }) => label && (hasFullTable || !isInName));
+  const createDetailRows = (isIncluded: boolean) =>
+    rowDetails
+      .filter(({ factKey }) => (factKey === 'included') === isIncluded)
+      .map(detail => createDetailRow(builder, detail));
 
-  const intro = wordIntro(builder);
-  const closing = builder.joinSentences([
-    wordInvitation(builder, voice.seo),
+  const { sentences, conditionRow, flawRow } =
+    hasTable && !hasSevereDefect(content)
+      ? wordTableOpening(builder)
+      : wordCompleteOpening(builder);
+  const invitation = wordInvitation(builder, voice.seo);
+  const rows = [
+    ...(hasFullTable ? createIdentityRows(builder) : []),
+    ...createDetailRows(false),
+    { label: labels.releaseYear, value: `${content.modelReleaseYear ?? ''}`, rank: RANKS.synonym },
+    conditionRow,
+    ...createDetailRows(true),
+    flawRow,
+    { label: labels.price, value: priceText },
+  ].flatMap(row => (row?.value ? row : []));
+
+  return joinNodes('\n\n', [
+    builder.joinSentences([
+      ...sentences,
+      ...statements.map(({ sentence, rank }) => ({ text: sentence, rank })),
+    ]),
+    formatRows(builder, rows),
+    invitation,
     wordTerms(builder, [content.deliveryTerm, content.offerTerm]),
   ]);
-  const specificRows = [
-    ...(format.expectsFullTable ? createIdentityRows(builder) : []),
-    { label: labels.releaseYear, value: `${content.modelReleaseYear ?? ''}`, rank: RANKS.synonym },
-    ...details
-      .filter(detail => format.expectsFullTable || !detail.isInName)
-      .map(detail => createDetailRow(builder, detail)),
-  ];
-  const conditionRows = createConditionRows(builder);
-  const leadsWithCondition = builder.selectOption([false, true]);
-  const bullet = builder.selectOption(format.bullets) ?? '';
-
-  const rows: Row[] = [
-    ...(leadsWithCondition
-      ? [...conditionRows, ...specificRows]
-      : [...specificRows, ...conditionRows]),
-    { label: labels.price, value: priceText },
-  ].filter(row => row.value);
-  const lines = rows.map(({ label, value, rank }) => {
-    const text = (rows.length > 1 ? bullet : '') + builder.labelValue(label, value);
-    return rank === undefined ? text : { text, rank };
-  });
-  return joinNodes('\n\n', [intro, joinNodes('\n', lines), closing]);
 }

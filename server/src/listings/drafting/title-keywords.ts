@@ -2,7 +2,6 @@ import type { FactKey } from '@tagworth/contract';
 import { RANKS } from '../draft';
 import { containsWords } from '../text-matching';
 import type { SentenceBuilder } from './sentence-builder';
-import { selectByGrade } from './word-condition';
 import type { WordedDetail } from './word-details';
 
 /** A Premium title leaves these to the description, unless a buyer cannot do without them. */
@@ -18,7 +17,10 @@ export function getWarning(builder: SentenceBuilder): string {
     const [name] = wording.damages.cracked_screen;
     return name;
   }
-  return content.condition === 'poor' ? builder.fillTemplate(wording.title.conditions.poor) : '';
+  // Under an inline title, the very next words state the grade.
+  return content.condition === 'poor' && !builder.format.showsTitleInline
+    ? builder.fillTemplate(wording.title.conditions.poor)
+    : '';
 }
 
 /** `isBare` is true for a title that has neither a model nor a fact after the name. */
@@ -29,34 +31,36 @@ export function getConditionKeyword(builder: SentenceBuilder, isBare: boolean): 
   const isSellingPoint = condition === 'new' || condition === 'like_new';
   // The title has no room for the flaw that would qualify the grade.
   const wouldOverstate = isSellingPoint ? damage || flaws : damage && condition === 'good';
-  if (wouldOverstate || format.showsTitleInline || !(isSellingPoint || style === 'seo' || isBare)) {
-    return '';
-  }
   const isForbidden = condition === 'like_new' && format.forbidsLikeNewInTitle;
-  return builder.fillTemplate(
-    (isForbidden && conditions.excellent) || selectByGrade(content, conditions),
-  );
+  const isUseful = !format.showsTitleInline && (isSellingPoint || style === 'seo' || isBare);
+  return isUseful && !wouldOverstate && !isForbidden
+    ? builder.fillTemplate(conditions[condition])
+    : '';
 }
 
 /** "Vintage 1978", only when the seller's year supports it; otherwise ''. */
 export function getEraKeyword(builder: SentenceBuilder, details: WordedDetail[]): string {
-  const { content, format, name, wording } = builder;
+  const { content, format, wording } = builder;
   // A book's or a record's year can be that of the work, not of the copy.
-  const showsEra = content.isVintage && (content.namedBy !== 'title' || format.leadsWithEra);
-  if (!showsEra || containsWords(name.fullName, builder.fillTemplate(wording.title.vintage))) {
+  if (!content.isVintage || (content.namedBy === 'title' && !format.leadsWithEra)) {
     return '';
   }
-  const year = details.find(detail => detail.factKey === 'year' && !detail.isInName)?.keyword;
-  return builder.fillTemplate(wording.title.vintage, { year }).trim();
+  const year = details.find(detail => detail.factKey === 'year')?.keyword ?? '';
+  const slots = { year: containsWords(content.model, year) ? '' : year };
+  return builder.fillTemplate(wording.title.vintage, slots).trim();
 }
 
-/** A color or a material reads as part of a name that has no model: "Zara Black Wool Coat". */
+/** A color or a material reads as part of a name that has no model: "Black Wool Coat". */
 function belongsInName(builder: SentenceBuilder, { factKey }: WordedDetail): boolean {
-  const { content, name, style, wording } = builder;
-  const followsSearchOrder = style === 'seo' && content.brand !== '' && factKey === 'color';
+  const { content, language, name, wording } = builder;
+  if (factKey === 'size') {
+    return content.type.group === 'display' && wording.names.order.includes('size');
+  }
+  // "Jordan Gray Hockey Jersey" would read as a player's name.
+  const wouldExtendBrand = language === 'en' && content.brand !== '' && factKey === 'color';
   return (
-    !content.model &&
-    !followsSearchOrder &&
+    (!content.model || factKey === 'metal') &&
+    !wouldExtendBrand &&
     name.factKeys.includes(factKey) &&
     wording.names.order.some(part => part === factKey)
   );
@@ -70,7 +74,10 @@ export function selectTitleDetails(
   const { brand, model, type } = name.parts;
   const nameText = [getEraKeyword(builder, details), brand, model, type].join(' ');
   const isMinor = ({ factKey, rank }: WordedDetail) =>
-    style === 'premium' && MINOR_FACTS.includes(factKey) && rank !== RANKS.essentialFact;
+    style === 'premium' &&
+    !format.showsTitleInline &&
+    MINOR_FACTS.includes(factKey) &&
+    rank !== RANKS.essentialFact;
   const candidates = format.titleFacts
     .flatMap(factKey => details.filter(detail => detail.factKey === factKey))
     .filter(

@@ -4,10 +4,14 @@ import type { Alternatives } from '../wording/wording';
 import type { SentenceBuilder } from './sentence-builder';
 
 /** The marketplace's invitation to reply. */
-export function wordInvitation(builder: SentenceBuilder, invitations: Alternatives): DraftNode {
+export function wordInvitation(
+  builder: SentenceBuilder,
+  invitations: Alternatives,
+  topic = '',
+): DraftNode {
   const { content, wording } = builder;
   const sentences = [
-    builder.selectSentence(invitations, { topic: wording.topics[content.topic] }),
+    builder.selectSentence(invitations, { topic }),
     content.invitesFollowers ? builder.fillSentence(wording.followInvitation) : '',
   ];
   return builder.joinSentences(sentences.map(text => ({ text, rank: RANKS.closing })));

@@ -1,4 +1,3 @@
-import type { Condition } from '@tagworth/contract';
 import type { ListingContent } from '../content/listing-content';
 import { mentionsPhrase } from '../text-matching';
 import type { ConditionWording, TextRule } from '../wording/wording';
@@ -27,15 +26,6 @@ export function hasUnexplainedWear(content: ListingContent): boolean {
   return isWorn(content) && !content.fault && !content.damage && !content.flaws;
 }
 
-/** A fossil or a painting is never "like new". */
-export function selectByGrade<Value>(
-  { condition, type }: ListingContent,
-  values: Record<Condition, Value> & { excellent?: Value },
-): Value {
-  const isExcellent = condition === 'like_new' && type.category === 'collectibles_art';
-  return (isExcellent ? values.excellent : undefined) ?? values[condition];
-}
-
 /** "Good condition" would mislead for a faulty item, so its grade is stated as cosmetic. */
 export function wordGrade(
   builder: SentenceBuilder,
@@ -46,7 +36,7 @@ export function wordGrade(
     ? builder.fillTemplate(
         wording.cosmeticConditions[content.condition === 'good' ? 'good' : 'like_new'],
       )
-    : builder.selectPhrase(selectByGrade(content, conditions));
+    : builder.selectPhrase(conditions[content.condition]);
 }
 
 /** The damage seen in the photo. Empty when there is none, or the seller's own words name it. */
@@ -77,32 +67,44 @@ function wordFlawSentence(builder: SentenceBuilder): string {
   const { content, wording } = builder;
   // A single word, such as "zipper", is not recognizable as a flaw without the label.
   const isSingleWord = /^(\p{Script=Latin}+|\S{1,3})$/u.test(content.flaws);
-  return builder.finishSentence(
-    isSingleWord ? builder.labelValue(wording.labels.flaws, content.flaws) : content.flaws,
-  );
+  const clause = applyFlawRules(builder, wording.grammar.flawClauseRules);
+  const labeledFlaws = builder.labelValue(wording.labels.flaws, content.flaws);
+  return builder.finishSentence(clause || (isSingleWord ? labeledFlaws : content.flaws));
 }
 
 export function wordCondition(builder: SentenceBuilder, style: ConditionWording): WordedCondition {
   const { content } = builder;
   const { grammar, punctuation } = builder.wording;
+  const { conjunction, contrastSeparator, listSeparator } = punctuation;
   const grade = wordGrade(builder, style.conditions);
   const damage = wordDamage(builder).phrase;
   const flawPhrase = applyFlawRules(builder, grammar.flawPhraseRules);
-  const flawClause = flawPhrase || damage ? '' : applyFlawRules(builder, grammar.flawClauseRules);
-  const defects = [damage, flawPhrase].filter(Boolean).join(punctuation.conjunction);
+  // A flaw is no contrast to a fair or poor grade.
+  const takesClause = !flawPhrase && !damage && !(contrastSeparator && isWorn(content));
+  const flawClause = takesClause ? applyFlawRules(builder, grammar.flawClauseRules) : '';
+  const defects = [damage, flawPhrase].filter(Boolean).join(conjunction);
 
-  let phrase = defects ? builder.fillTemplate(style.defects, { condition: grade, defects }) : grade;
-  if (flawClause) {
-    const separatorIndex = isWorn(content) ? 1 : 0;
-    phrase +=
-      (punctuation.flawSeparators?.[separatorIndex] ?? punctuation.listSeparator) + flawClause;
-  }
-  if (hasUnexplainedWear(content)) {
+  let phrase = grade;
+  if (defects) {
+    phrase = builder.fillTemplate(style.defects, { condition: grade, defects });
+  } else if (flawClause) {
+    phrase = grade + (contrastSeparator ?? listSeparator) + flawClause;
+  } else if (content.hasNoFlaws) {
+    phrase = builder.fillTemplate(builder.wording.noFlaws.phrase, { condition: grade });
+  } else if (hasUnexplainedWear(content)) {
     phrase = builder.fillTemplate(style.seePhotos, { condition: grade });
   }
   return {
     phrase,
-    isGradeOnly: phrase === grade && !content.operation,
-    sentences: [flawPhrase || flawClause ? '' : wordFlawSentence(builder), wordFault(builder)],
+    isGradeOnly: !defects && !flawClause && !content.operation,
+    sentences: [wordFault(builder), flawPhrase || flawClause ? '' : wordFlawSentence(builder)],
   };
+}
+
+export function addWorking(
+  builder: SentenceBuilder,
+  { working }: Pick<ConditionWording, 'working'>,
+  condition: string,
+): string {
+  return builder.content.operation ? builder.fillTemplate(working, { condition }) : condition;
 }

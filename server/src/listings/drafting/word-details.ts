@@ -3,11 +3,13 @@ import type { Detail, TextDetailKind } from '../content/listing-content';
 import { RANKS } from '../draft';
 import { containsWords } from '../text-matching';
 import type { DetailWording } from '../wording/wording';
+import { isShortMaterial } from './name-facts';
 import { lowercaseFirstLetter } from './letter-case';
 import type { SentenceBuilder } from './sentence-builder';
 import { renderBaseForm } from './template';
 
 interface DetailForms {
+  /** Empty for a fact that has no row in a table of item specifics. */
   label: string;
   value: string;
   /** For a title. Empty when the value would not read correctly there. */
@@ -33,6 +35,8 @@ const COMMON_NOUN_FACTS: FactKey[] = ['color', 'material', 'measurements', 'incl
 const NAMEABLE_FACTS: FactKey[] = ['color', 'material', 'storage', 'edition', 'year'];
 const MEASUREMENT =
   /\d ?(["”″']|(?:[mc]?[ml]|oz|in|inch|inches|ft|lbs?|kg|g|qt|zoll|person)\b|インチ|인치|英寸)/i;
+/** "32 in high", which can follow the item's name. */
+export const ADJECTIVE_MEASUREMENT = /^[^,]* (tall|high|long|wide|hoch|hoog)$/;
 const MAX_KEYWORD_LENGTH = 26;
 
 /** `inlineValue` is the value as it reads inside a sentence, or '' when it must follow its label. */
@@ -49,7 +53,9 @@ function createForms(
     value,
     keyword: inlineValue,
     phrase: fillTemplate(phrase),
-    sentence: builder.finishSentence(fillTemplate(sentence) || builder.labelValue(label, value)),
+    sentence: builder.finishSentence(
+      fillTemplate(sentence) || builder.labelValue(label, inlineValue || value),
+    ),
   };
 }
 
@@ -64,19 +70,20 @@ function isSelfDescribing(kind: TextDetailKind, value: string, label: string): b
   switch (kind) {
     case 'measurements':
     case 'dimensions':
-      return /^\p{L}{3}/u.test(value);
+      return /^\p{L}{3}/u.test(value) || ADJECTIVE_MEASUREMENT.test(value);
     case 'objectSize':
       return MEASUREMENT.test(value);
     case 'edition':
       return /\S \S*(?<!ary|'s)$/.test(value);
     case 'material':
-      return /[%,]/.test(value);
+      return /%|,/.test(value);
     default:
       return label.split(' ').some(word => word.length > 3 && containsWords(value, word));
   }
 }
 
 function getKeyword(builder: SentenceBuilder, kind: TextDetailKind, forms: DetailForms): string {
+  const { content, wording } = builder;
   const { value, keyword, phrase } = forms;
   switch (kind) {
     case 'size':
@@ -90,9 +97,17 @@ function getKeyword(builder: SentenceBuilder, kind: TextDetailKind, forms: Detai
       return MEASUREMENT.test(value) ? keyword : phrase;
     case 'measurements':
     case 'dimensions':
-      return /^\d/.test(value) ? keyword : '';
+      return /^\d/.test(value) && !ADJECTIVE_MEASUREMENT.test(value) ? keyword : '';
     case 'material':
-      return (builder.wording.grammar.modifierPattern ?? /^[^,]+$/).test(value) ? keyword : '';
+      if (!phrase || !isShortMaterial(value, wording)) {
+        return '';
+      }
+      return wording.names.order.includes('material') ? phrase : keyword;
+    case 'year':
+    case 'decade':
+    case 'publicationYear':
+      // A recent year reads like a model number, except on a collectible.
+      return content.isVintage || content.type.category === 'collectibles_art' ? keyword : '';
     default:
       return keyword;
   }
@@ -100,7 +115,7 @@ function getKeyword(builder: SentenceBuilder, kind: TextDetailKind, forms: Detai
 
 function createTextForms(builder: SentenceBuilder, detail: TextDetail): DetailForms {
   const { language, wording } = builder;
-  const { details, grammar, labels } = wording;
+  const { details, grammar } = wording;
   const detailWording =
     details[detail.kind] ?? (detail.kind === 'decade' ? details.year : details.size);
   const { label } = detailWording;
@@ -108,18 +123,23 @@ function createTextForms(builder: SentenceBuilder, detail: TextDetail): DetailFo
 
   if (detail.kind === 'included' && grammar.statementPattern.test(value)) {
     const sentence = builder.finishSentence(value);
-    return { label: labels.note, value, keyword: '', phrase: '', sentence };
+    return { label: '', value, keyword: '', phrase: '', sentence };
   }
   const describesItself = isSelfDescribing(detail.kind, value, label);
   const isName = detail.startsWithBrand || /^\S+ \p{Lu}\p{Ll}/u.test(value);
   const isCommonNoun = (describesItself || COMMON_NOUN_FACTS.includes(detail.factKey)) && !isName;
-  const inlineValue = isCommonNoun ? lowercaseFirstLetter(value, language, grammar) : value;
+  const casedValue = isCommonNoun ? lowercaseFirstLetter(value, language, grammar) : value;
+  const inlineValue =
+    (detail.kind === 'included' && grammar.addArticle?.(casedValue)) || casedValue;
   const forms = createForms(
     builder,
     describesItself ? { label, phrase: '{value}' } : detailWording,
     value,
     detail.isPhrase ? inlineValue : '',
   );
+  if (detail.factKey === 'size' && grammar.reorderSize) {
+    forms.phrase = grammar.reorderSize(forms.phrase);
+  }
   return { ...forms, keyword: getKeyword(builder, detail.kind, forms) };
 }
 
@@ -136,8 +156,10 @@ function createDetailForms(builder: SentenceBuilder, detail: Detail): DetailForm
         ? { ...forms, keyword: builder.fillTemplate(colors[detail.color]) }
         : forms;
     }
-    case 'metal':
-      return createForms(builder, details.metal ?? { label: '' }, builder.name.parts.metal, '');
+    case 'metal': {
+      const metal = builder.fillTemplate(builder.wording.metals[detail.metal]);
+      return createForms(builder, details.metal ?? { label: '' }, metal, metal);
+    }
     case 'status': {
       const status = statuses[detail.status];
       const forms = createForms(builder, status, status.value, status.value);
@@ -163,16 +185,4 @@ export function wordDetails(builder: SentenceBuilder): WordedDetail[] {
         (NAMEABLE_FACTS.includes(factKey) && containsWords(fullName, forms.value)),
     };
   });
-}
-
-/** "Nike sneakers in leather, size 10, with original box". */
-export function describeItem({ name, wording }: SentenceBuilder, phrases: string[]): string {
-  const { grammar, punctuation } = wording;
-  let text = name.fullName;
-  let needsComma = false;
-  for (const phrase of phrases) {
-    needsComma ||= !grammar.prepositionPattern?.test(phrase);
-    text += (needsComma ? punctuation.listSeparator : ' ') + phrase;
-  }
-  return text;
 }

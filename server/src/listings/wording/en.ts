@@ -6,16 +6,18 @@ export const en: Wording = {
   punctuation: {
     ...LATIN_PUNCTUATION,
     conjunction: ' and ',
-    flawSeparators: [', though ', ', and '],
+    contrastSeparator: ', though ',
   },
   names: {
-    order: ['set', 'vintage', 'brand', 'model', 'color', 'metal', 'material', 'type'],
+    order: ['set', 'vintage', 'brand', 'model', 'color', 'metal', 'material', 'size', 'type'],
     colored: '{color} {name}',
+    vintage: 'vintage {year} {name}',
     quoted: '{title}',
     authored: '{name} by {author}',
     forPlatform: '{name} for {platform}',
     set: 'set of {count} {name}',
-    setPrice: '{amount} for all {count}',
+    setPrice: '{amount} for all',
+    pair: 'pair of {name}',
     pairPrice: '{amount} for both',
   },
   title: {
@@ -25,7 +27,6 @@ export const en: Wording = {
     conditions: {
       new: 'new',
       like_new: 'like new',
-      excellent: 'excellent condition',
       good: 'good condition',
       fair: 'fair condition',
       poor: 'poor condition',
@@ -38,28 +39,35 @@ export const en: Wording = {
     releaseYear: 'Release year',
     condition: 'Condition',
     flaws: 'Flaws',
-    note: 'Note',
     price: 'Price',
   },
   details: {
     size: { label: 'Size', phrase: 'size {value}' },
     objectSize: { label: 'Size', phrase: 'size {value}' },
-    frameSize: { label: 'Frame size', phrase: 'size {value} frame' },
+    frameSize: { label: 'Frame size', phrase: 'size {value}' },
     screenSize: { label: 'Screen size', phrase: '{value} screen' },
     caseSize: { label: 'Case size', phrase: '{value} case' },
     color: { label: 'Color', phrase: 'in {value}' },
     material: { label: 'Material', phrase: '{value}' },
     medium: { label: 'Medium', phrase: '{value}' },
-    metal: { label: 'Metal' },
+    metal: { label: 'Material', phrase: 'in {value}' },
     measurements: {
       label: 'Measurements',
       phrase: '{value}',
+      sentence: 'Measures {value}',
+    },
+    dimensions: {
+      label: 'Dimensions',
+      phrase: '{value}',
       sentence: '[Measures|They measure] {value}',
     },
-    dimensions: { label: 'Dimensions', phrase: '{value}' },
     storage: { label: 'Storage', phrase: '{value}' },
-    year: { label: 'Year', phrase: 'from {value}' },
-    decade: { label: 'Era', phrase: 'from the {value}' },
+    year: { label: 'Year', phrase: 'from {value}', sentence: "[It's|They're] from {value}" },
+    decade: {
+      label: 'Era',
+      phrase: 'from the {value}',
+      sentence: "[It's|They're] from the {value}",
+    },
     publicationYear: { label: 'Year', phrase: 'published in {value}' },
     platform: { label: 'Platform' },
     author: { label: 'Author' },
@@ -70,7 +78,7 @@ export const en: Wording = {
     included: {
       label: 'Includes',
       phrase: 'with {value}',
-      sentence: '[Comes|They come] with {value}',
+      sentence: '[Comes with|Includes] {value}',
     },
   },
   statuses: {
@@ -98,7 +106,7 @@ export const en: Wording = {
   },
   metals: {
     base_metal: 'base metal',
-    plated: 'plated',
+    plated: 'plated metal',
     silver: 'silver',
     gold: 'gold',
     platinum: 'platinum',
@@ -114,6 +122,7 @@ export const en: Wording = {
     rust: ['rust', 'rust'],
     wear: ['with visible wear', 'some wear'],
   },
+  noFlaws: { value: 'none', phrase: '{condition}, no flaws' },
   faults: {
     partly: {
       title: 'partially working',
@@ -121,7 +130,7 @@ export const en: Wording = {
     },
     no: {
       title: 'for parts',
-      sentence: "[It doesn't|They don't] work, so [it's|they're] for parts or repair",
+      sentence: "[It's|They're] not in working order, so I'm selling [it|them] for parts or repair",
     },
   },
   cosmeticConditions: {
@@ -139,7 +148,7 @@ export const en: Wording = {
     dial: 'close-ups of the dial',
     screen: 'close-ups of the screen',
     contents: 'a photo of the contents',
-    frame: 'close-ups of the frame',
+    details: 'more details',
     pages: 'photos of the pages',
     corners: 'close-ups of the corners',
     neck: 'close-ups of the neck and body',
@@ -160,6 +169,12 @@ export const en: Wording = {
       '{price}, hoping to sell fast',
       '{price}, priced to go',
     ],
+    firmLeads: [
+      '{amount} firm',
+      'Firm at {price}',
+      'Priced to sell at {price}, firm',
+      '{price}, firm on price',
+    ],
     leadsWithoutPrice: [
       'Looking for a quick sale',
       'Hoping to sell [this|these] quickly',
@@ -168,40 +183,35 @@ export const en: Wording = {
     conditions: {
       new: ['brand new', 'new and {unused}'],
       like_new: ['like new'],
-      excellent: ['in excellent shape'],
       good: ['in good shape'],
       fair: ['in fair shape'],
       poor: ['in poor shape'],
     },
     defects: '{condition} with {defects}',
     seePhotos: '{condition}, see pics',
-    working: '{condition}. [It|They] {works} fine',
+    working: '{condition}. [It|They] {works} well',
   },
   seo: {
-    intros: ['{name} for sale', 'Selling [this|these] {noun}', 'Up for sale: {name}'],
-    usedIntros: ['Pre-owned {name} for sale', '{name} for sale', 'Selling [a |]pre-owned {name}'],
     conditions: {
-      new: ['brand new', 'new, {unused}'],
-      like_new: ['like new'],
-      excellent: ['excellent'],
-      good: ['good'],
-      fair: ['fair'],
-      poor: ['poor'],
+      new: ['brand new', 'new and {unused}'],
+      like_new: ['in like-new condition'],
+      good: ['in good condition', 'in good condition overall'],
+      fair: ['in fair condition'],
+      poor: ['in poor condition'],
     },
-    seePhotos: '{condition} (as pictured)',
-    working: '{condition}, in working order',
+    seePhotos: '{condition}, as pictured',
+    working: '{condition}. Fully working',
   },
   premium: {
     conditions: {
       new: ['brand new', 'brand new and {unused}'],
       like_new: ['in like-new condition'],
-      excellent: ['in excellent condition'],
       good: ['in good condition', 'in good overall condition'],
       fair: ['in fair condition'],
       poor: ['in poor condition'],
     },
     defects: '{condition}, with {defects}',
-    seePhotos: '{condition}, as the pictures show',
+    seePhotos: '{condition} (see pictures)',
     working: '{works} as [it|they] should and [is|are] {condition}',
     predicate: '[is|are] {condition}',
     withPronoun: {
@@ -209,12 +219,8 @@ export const en: Wording = {
       working: '[It|They] {works} as [it|they] should and [is|are] {condition}',
     },
     intros: ['[This|These] {noun} {predicate}', '{summary}'],
-    detailedIntros: [
-      '{summary}',
-      '{name}. {Predicate}',
-      "I'm selling [this|these] {noun}. {Predicate}",
-    ],
-    prices: ['Asking {price}', 'Priced at {price}', 'Listed at {price}'],
+    detailedIntros: ['{summary}', '{name}. {Predicate}'],
+    prices: ['Asking {price}', 'Priced at {price}', "I'm asking {price}"],
     priceTerms: { welcome: '{sentence}, offers welcome', firm: '{sentence}, firm' },
   },
   voices: {
@@ -227,11 +233,8 @@ export const en: Wording = {
       premium: ['Happy to send {topic} on request', "Please get in touch if you'd like {topic}"],
     },
     facebook: {
-      fastSale: ['Message me if you want [it|them]', 'Interested? Message me today'],
-      seo: [
-        "Send a message if you're interested or have questions",
-        'Feel free to ask for more info',
-      ],
+      fastSale: ['Message me if you want [it|them]', "Message me if you're interested"],
+      seo: ['Send a message with any questions', 'Feel free to ask for more info'],
       premium: ["Happy to send {topic} if you're interested", "Let me know if you'd like {topic}"],
     },
     poshmark: {
@@ -259,20 +262,17 @@ export const en: Wording = {
       premium: ['Happy to send {topic}', "I can send {topic} if you'd like"],
     },
     depop: {
-      fastSale: ['DM me if you want [it|them]', 'Grab [it|them] now or DM me'],
-      seo: ['DM with any questions', 'Questions? Send a DM'],
+      fastSale: ['DM me if you want [it|them]', 'DM me with any questions'],
+      seo: ['DM for more info', 'Questions? Send a DM'],
       premium: ['DM me for {topic}', 'Just DM if you want {topic}'],
     },
     etsy: {
       fastSale: ['Drop me a line with any questions', 'Questions? Just drop me a line'],
       seo: [
         'Please look through the photos, and send me a note with any questions',
-        'Send me a note if you would like to know more',
+        'Please message me with any questions',
       ],
-      premium: [
-        "I'd be glad to send {topic} on request",
-        "Please feel free to write if you'd like {topic}",
-      ],
+      premium: ['Feel free to message me for {topic}', "Please message me if you'd like {topic}"],
     },
     offerup: {
       fastSale: ['Message me to set up a time', 'Want [it|them]? Message me'],
@@ -282,10 +282,7 @@ export const en: Wording = {
     craigslist: {
       fastSale: ["Reply and we'll set up a time", 'Reply to this post if you want [it|them]'],
       seo: ['Reply to this post if interested', 'Reply to this ad with any questions'],
-      premium: [
-        "Reply if you're interested or would like {topic}",
-        'I can send {topic} on request',
-      ],
+      premium: ['Happy to send {topic} if that helps', 'I can send {topic} on request'],
     },
   },
 };

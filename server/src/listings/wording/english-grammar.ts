@@ -45,7 +45,7 @@ export const ENGLISH_GRAMMAR: Grammar = {
   properNounPattern:
     /^(Bible|Chelsea|Christmas|Dutch|Egyptian|French|German|Hawaiian|Irish|Italian|Japanese|Mary|Murano|Persian|Scottish|Swiss)\b/,
   statementPattern:
-    /^(all|has|just|with)\b|\b(not?|without|comes?|complete|includ\w+|missing|only|present|sealed|is|are)\b/i,
+    /^(has|just|with)\b|\b(not?|without|comes?|complete|includ\w+|missing|only|present|sealed|is|are)\b/i,
   prepositionPattern: /^(in|from|with) /,
   modifierPattern: new RegExp(
     `^(?!.*\\b(${PART_NOUNS}|with)\\b)(100% )?[a-z/-]+( and)?( [a-z-]+)?$`,
@@ -74,9 +74,13 @@ export const ENGLISH_GRAMMAR: Grammar = {
   ],
   reorderSize: phrase =>
     phrase.replace(
-      /^size ((?:wom|m)en['’]?s|kids['’]?|youth|toddler) /i,
-      (_, group: string) => `${group.toLowerCase()} size `,
+      /^size (US|UK|EU|(?:wom|m)en['’]?s|kids['’]?|youth|toddler) /i,
+      (_, group: string) => `${group.length > 2 ? group.toLowerCase() : group.toUpperCase()} size `,
     ),
+  addArticle: text =>
+    text
+      .replace(/^(original|box|manual|instructions|charger|power (cable|cord)|remote)\b/, 'the $&')
+      .replace(/^((gift|dust|carry|gig|hard|detachable|shoulder) \w+[^s ]|pouch|bulb)\b/, 'a $&'),
   pluralizeNoun,
   toTitleCase,
   typeNames: {
@@ -90,6 +94,11 @@ export const ENGLISH_GRAMMAR: Grammar = {
     solid_state_drive: 'SSD',
     jewelry_charm: 'Charm',
     manga: 'Manga',
+    safe: 'Safe',
+    feature_phone: 'Cell phone',
+    toy_animal_figure: 'Animal figure',
+    rpg_book: 'RPG book',
+    clothes_dryer: 'Dryer',
     golf_disc: 'Golf disc',
     other_watches_jewelry: 'Jewelry piece',
     other_tools_appliances: 'Equipment',

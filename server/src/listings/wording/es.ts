@@ -13,11 +13,12 @@ export const es: Wording = {
         '{flaws}',
       ],
     ],
+    typeNames: { drum_kit: 'Batería acústica' },
     pluralizeNoun: pluralizeSpanishNoun,
   },
   punctuation: { ...LATIN_PUNCTUATION, conjunction: ' y ' },
   names: {
-    order: ['set', 'type', 'vintage', 'brand', 'model', 'metal', 'color'],
+    order: ['set', 'type', 'vintage', 'brand', 'model', 'metal', 'material', 'color'],
     colored: '{name} {color}',
     quoted: '«{title}»',
     authored: '{name} de {author}',
@@ -44,7 +45,6 @@ export const es: Wording = {
     releaseYear: 'Año de lanzamiento',
     condition: 'Estado',
     flaws: 'Defectos',
-    note: 'Nota',
     price: 'Precio',
   },
   details: {
@@ -109,6 +109,7 @@ export const es: Wording = {
     rust: ['óxido', 'óxido'],
     wear: ['con señales de uso', 'señales de uso'],
   },
+  noFlaws: { value: 'ninguno', phrase: '{condition}, sin defectos' },
   faults: {
     partly: { title: 'para reparar', sentence: 'Solo [funciona|funcionan] en parte' },
     no: { title: 'para piezas', sentence: 'No [funciona|funcionan], para piezas o para reparar' },
@@ -128,7 +129,7 @@ export const es: Wording = {
     dial: 'más fotos de la esfera',
     screen: 'más fotos de la pantalla',
     contents: 'fotos del contenido',
-    frame: 'más fotos del cuadro',
+    details: 'más detalles',
     pages: 'fotos del interior',
     corners: 'fotos de las esquinas',
     neck: 'más fotos del mástil',
@@ -163,7 +164,7 @@ export const es: Wording = {
     },
     defects: '{condition}, con {defects}',
     seePhotos: '{condition} (ver fotos)',
-    working: '[Funciona|Funcionan] bien y [está|están] {condition}',
+    working: '[funciona|funcionan] bien y [está|están] {condition}',
   },
   seo: {
     intros: ['Se [vende|venden] {name}', 'En venta {name}', '{name} a la venta'],
@@ -187,11 +188,11 @@ export const es: Wording = {
       new: ['nuev[o|a|os|as]', 'nuev[o|a|os|as] y {unused}'],
       like_new: ['como nuev[o|a|os|as]'],
       good: ['en buenas condiciones', 'en buen estado general'],
-      fair: ['en condiciones aceptables'],
-      poor: ['en malas condiciones'],
+      fair: ['en un estado aceptable'],
+      poor: ['en mal estado'],
     },
     defects: '{condition}, con {defects}',
-    seePhotos: '{condition}, como se ve en las imágenes',
+    seePhotos: '{condition}, como se ve en las fotos',
     working: '[funciona|funcionan] correctamente y [está|están] {condition}',
     predicate: '[está|están] {condition}',
     intros: ['Vendo {name} {condition}', 'Vendo {name}. {Predicate}'],
@@ -202,11 +203,11 @@ export const es: Wording = {
       '{name}. {Predicate}',
     ],
     prices: ['Pido {price}', 'El precio es de {price}', 'Precio: {price}'],
-    priceTerms: { welcome: '{sentence}, negociables', firm: '{sentence}, no negociables' },
+    priceTerms: { welcome: '{sentence} (negociable)', firm: '{sentence} (no negociable)' },
   },
   voices: {
     ebay: {
-      fastSale: ['Compra ya o escríbeme si tienes dudas', '¿Dudas? Mándame un mensaje'],
+      fastSale: ['Si tienes alguna duda, escríbeme', '¿Dudas? Mándame un mensaje'],
       seo: [
         'Consulta cualquier duda antes de comprar',
         'Respondo a cualquier pregunta antes de la compra',
@@ -233,7 +234,7 @@ export const es: Wording = {
       ],
     },
     mercari: {
-      fastSale: ['Compra directamente o escríbeme', 'Cualquier duda, escríbeme'],
+      fastSale: ['Si te interesa, dímelo', 'Cualquier duda, escríbeme'],
       seo: [
         'Pregunta lo que necesites antes de comprar',
         'Si tienes dudas, pregunta antes de comprar',
@@ -253,7 +254,7 @@ export const es: Wording = {
     etsy: {
       fastSale: ['Escríbeme si tienes alguna duda', '¿Alguna pregunta? Escríbeme'],
       seo: ['Escríbeme si quieres saber más', 'Cualquier consulta es bienvenida'],
-      premium: ['Si deseas {topic}, no dudes en escribirme', 'Con gusto te envío {topic}'],
+      premium: ['Si deseas {topic}, no dudes en escribirme', 'Si quieres, te mando {topic}'],
     },
     offerup: {
       fastSale: ['Escríbeme y quedamos', 'Si te interesa, escríbeme'],

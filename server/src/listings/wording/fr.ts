@@ -13,12 +13,13 @@ export const fr: Wording = {
       [/^((petit|léger) )?(trou|accroc|choc|éclat)\b/i, 'un {flaws}'],
       [/^(petites|légères) /i, 'de {flaws}'],
     ],
+    addArticle: text => text.replace(/^(boîte|notice|facture|housse)\b/, 'la $&'),
     pluralizeNoun: pluralizeFrenchNoun,
     typeNames: { vinyl_record: 'Vinyle' },
   },
   punctuation: { ...LATIN_PUNCTUATION, labelSeparator: ' : ', conjunction: ' et ' },
   names: {
-    order: ['set', 'type', 'vintage', 'brand', 'model', 'metal', 'color'],
+    order: ['set', 'type', 'vintage', 'brand', 'model', 'metal', 'material', 'color'],
     colored: '{name} {color}',
     quoted: '« {title} »',
     authored: '{name} de {author}',
@@ -35,7 +36,7 @@ export const fr: Wording = {
       new: '[neuf|neuve|neufs|neuves]',
       like_new: 'comme [neuf|neuve|neufs|neuves]',
       good: 'bon état',
-      fair: 'état moyen',
+      fair: 'état correct',
       poor: 'mauvais état',
     },
   },
@@ -46,7 +47,6 @@ export const fr: Wording = {
     releaseYear: 'Année de sortie',
     condition: 'État',
     flaws: 'Défauts',
-    note: 'À noter',
     price: 'Prix',
   },
   details: {
@@ -70,7 +70,7 @@ export const fr: Wording = {
     edition: { label: 'Édition', phrase: 'édition {value}' },
     isbn: { label: 'ISBN', phrase: 'ISBN {value}' },
     barcode: { label: 'Code-barres' },
-    included: { label: 'Inclus', phrase: 'avec {value}', sentence: 'Fourni[|e|s|es] avec {value}' },
+    included: { label: 'Inclus', phrase: 'avec {value}', sentence: 'Vendu[|e|s|es] avec {value}' },
   },
   statuses: {
     unlocked: { label: 'Réseau', value: 'débloqué tout opérateur', phrase: 'débloqué' },
@@ -117,6 +117,7 @@ export const fr: Wording = {
     rust: ['rouille', 'de la rouille'],
     wear: ["traces d'usure", "des traces d'usure"],
   },
+  noFlaws: { value: 'aucun', phrase: '{condition}, sans défaut' },
   faults: {
     partly: {
       title: 'à réparer',
@@ -139,7 +140,7 @@ export const fr: Wording = {
     dial: 'des photos du cadran',
     screen: "des photos de l'écran",
     contents: 'une photo du contenu',
-    frame: 'des photos du cadre',
+    details: 'plus de détails',
     pages: 'des photos des pages',
     corners: 'des photos des coins',
     neck: 'des photos du manche',
@@ -157,14 +158,14 @@ export const fr: Wording = {
     leads: [
       '{price} pour une vente rapide',
       'À saisir : {price}',
-      '{price} pour que ça parte vite',
+      '{price}, vente rapide souhaitée',
     ],
     leadsWithoutPrice: ['Vente rapide souhaitée', 'À saisir', "J'aimerais que ça parte vite"],
     conditions: {
       new: ['[neuf|neuve|neufs|neuves]', '[neuf|neuve|neufs|neuves], {unused}'],
       like_new: ['comme [neuf|neuve|neufs|neuves]'],
       good: ['en bon état'],
-      fair: ['en état moyen'],
+      fair: ['état correct'],
       poor: ['en mauvais état'],
     },
     defects: '{condition}, avec {defects}',
@@ -178,42 +179,43 @@ export const fr: Wording = {
       new: ['neuf'],
       like_new: ['comme neuf'],
       good: ['bon'],
-      fair: ['moyen'],
+      fair: ['correct'],
       poor: ['mauvais'],
     },
     seePhotos: '{condition} (voir photos)',
-    working: '{condition}, en état de marche',
+    working: '{condition}, tout fonctionne',
   },
   premium: {
     conditions: {
       new: ['[neuf|neuve|neufs|neuves]', '[neuf|neuve|neufs|neuves], {unused}'],
       like_new: ['comme [neuf|neuve|neufs|neuves]'],
       good: ['en bon état', 'en bon état général'],
-      fair: ['dans un état moyen'],
+      fair: ['en état correct'],
       poor: ['en mauvais état'],
     },
     defects: '{condition}, avec {defects}',
-    seePhotos: '{condition}, comme le montrent les images',
-    working: '[Il|Elle|Ils|Elles] [fonctionne|fonctionnent] correctement et [est|sont] {condition}',
+    seePhotos: '{condition} (voir photos)',
+    working: '[Il|Elle|Ils|Elles] [est|sont] {condition}. Tout fonctionne',
     predicate: '[Il|Elle|Ils|Elles] [est|sont] {condition}',
     intros: [
-      'Je vends [un|une|des|des] {noun} {condition}',
+      'Je propose [un|une|des|des] {noun} {condition}',
       'Vends {name} {condition}',
       'Vends {name}. {Predicate}',
     ],
     detailedIntros: [
       'Vends {summary}',
-      'Je vends [un|une|des|des] {noun}. {Predicate}',
+      'Je propose [un|une|des|des] {noun}. {Predicate}',
       'Vends {name}. {Predicate}',
       '{name}. {Predicate}',
+      'À vendre : {name}. {Predicate}',
     ],
-    prices: ['Prix : {price}', 'Le prix est de {price}', 'Prix demandé : {price}'],
+    prices: ['Prix : {price}', '{price}', 'Prix demandé : {price}'],
     priceTerms: { welcome: '{sentence}, à débattre', firm: '{sentence}, ferme' },
   },
   voices: {
     ebay: {
       fastSale: [
-        'Achetez directement ou écrivez-moi en cas de question',
+        "N'hésitez pas si vous avez une question",
         'Une question ? Envoyez-moi un message',
       ],
       seo: [
@@ -236,7 +238,7 @@ export const fr: Wording = {
     poshmark: {
       fastSale: [
         'Une question ? Laissez un commentaire !',
-        'Un petit commentaire si ça vous tente !',
+        "N'hésitez pas à laisser un commentaire",
       ],
       seo: ['Posez vos questions en commentaire', 'Je réponds aux questions en commentaire'],
       premium: [
@@ -245,7 +247,7 @@ export const fr: Wording = {
       ],
     },
     mercari: {
-      fastSale: ['Achetez directement ou écrivez-moi', 'Pour toute question, écrivez-moi'],
+      fastSale: ['Contactez-moi si besoin', 'Pour toute question, écrivez-moi'],
       seo: ["Merci de poser vos questions avant d'acheter", "N'hésitez pas à poser vos questions"],
       premium: [
         'Je peux ajouter {topic} si vous le souhaitez',

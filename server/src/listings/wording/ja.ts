@@ -3,6 +3,7 @@ import type { Wording } from './wording';
 export const ja: Wording = {
   grammar: {
     statementPattern: /のみ|なし|無し|あり|付き|欠品|完備|揃|ます|です|ません/,
+    flawClauseRules: [[/(あり|有り)$/, '{flaws}ます']],
     priceFormats: { JPY: '{amount}円' },
   },
   punctuation: {
@@ -11,6 +12,7 @@ export const ja: Wording = {
     listSeparator: '、',
     labelSeparator: '：',
     conjunction: 'と',
+    contrastSeparator: 'が、',
     titleSeparators: [' ', ' '],
   },
   names: {
@@ -19,6 +21,7 @@ export const ja: Wording = {
     quoted: '『{title}』',
     authored: '{author}の{name}',
     forPlatform: '{platform}版{name}',
+    sentence: '{name}です',
     set: '{name}{count}点セット',
     setPrice: 'まとめて{amount}',
   },
@@ -26,7 +29,7 @@ export const ja: Wording = {
     set: '{count}点セット',
     vintage: 'ヴィンテージ',
     author: '{author}',
-    conditions: { new: '新品', like_new: '美品', good: '良品', fair: '並品', poor: '難あり' },
+    conditions: { new: '新品', like_new: '美品', good: '良品', fair: '使用感あり', poor: '難あり' },
   },
   labels: {
     brand: 'ブランド',
@@ -35,7 +38,6 @@ export const ja: Wording = {
     releaseYear: '発売年',
     condition: '状態',
     flaws: '難点',
-    note: '備考',
     price: '価格',
   },
   details: {
@@ -100,6 +102,7 @@ export const ja: Wording = {
     rust: ['サビ', 'サビ'],
     wear: ['使用感あり', '使用感'],
   },
+  noFlaws: { value: '特になし', phrase: '{condition}。特に難点はありません' },
   faults: {
     partly: { title: '一部動作不良', sentence: '一部正常に動作しません' },
     no: { title: 'ジャンク', sentence: '動作しないため、部品取りや修理用のジャンク品です' },
@@ -116,7 +119,7 @@ export const ja: Wording = {
     dial: '文字盤の写真',
     screen: '画面の写真',
     contents: '内容物の写真',
-    frame: 'フレームの写真',
+    details: '詳しい情報',
     pages: '中のページの写真',
     corners: '四隅の写真',
     neck: 'ネックの写真',
@@ -141,7 +144,7 @@ export const ja: Wording = {
       new: ['新品です', '新品・{unused}です'],
       like_new: ['新品同様です'],
       good: ['状態は良好です'],
-      fair: ['状態は並です'],
+      fair: ['中古相応の状態です'],
       poor: ['状態は良くありません'],
     },
     defects: '{condition}。{defects}があります',
@@ -155,7 +158,7 @@ export const ja: Wording = {
       new: ['新品', '新品・{unused}'],
       like_new: ['未使用に近い'],
       good: ['良好'],
-      fair: ['並'],
+      fair: ['やや難あり'],
       poor: ['悪い'],
     },
     seePhotos: '{condition}（写真参照）',
@@ -164,10 +167,10 @@ export const ja: Wording = {
   premium: {
     conditions: {
       new: ['新品です', '新品・{unused}です'],
-      like_new: ['未使用に近いコンディションです'],
-      good: ['コンディションは良好です', '全体的に良いコンディションです'],
-      fair: ['コンディションは並です'],
-      poor: ['全体的に状態は良くありません'],
+      like_new: ['未使用に近い状態です'],
+      good: ['状態の良いお品です', '全体的に状態は良好です'],
+      fair: ['やや難のある中古品です'],
+      poor: ['全体的に状態が悪いです'],
     },
     defects: '{condition}。{defects}があります',
     seePhotos: '{condition}。詳しくは画像をご確認ください',
@@ -183,7 +186,7 @@ export const ja: Wording = {
       'ご覧いただきありがとうございます。{bareName}です。{facts}です。{predicate}',
       '{bareName}をお譲りします。{facts}です。{predicate}',
     ],
-    prices: ['{price}でお願いいたします', 'お値段は{price}です', '金額は{price}です'],
+    prices: ['価格は{price}です', 'お値段は{price}です', '{price}でお譲りします'],
     priceTerms: {
       welcome: '{sentence}。お値下げのご相談も承ります',
       firm: '{sentence}。お値下げはご遠慮ください',
@@ -248,7 +251,7 @@ export const ja: Wording = {
     },
     offerup: {
       fastSale: ['日時はメッセージでご相談ください', 'ご希望の方はご連絡ください'],
-      seo: ['ご希望の方はメッセージをお願いします', 'ご質問はメッセージでどうぞ'],
+      seo: ['お問い合わせはメッセージにてお願いします', 'ご質問はメッセージでどうぞ'],
       premium: ['{topic}が必要な方はご連絡ください', '{topic}をご希望でしたらお送りします'],
     },
     craigslist: {

@@ -8,13 +8,14 @@ export const ko: Wording = {
     typeNames: { jewelry_charm: '참 장식' },
     priceFormats: { KRW: '{amount}원' },
   },
-  punctuation: { ...LATIN_PUNCTUATION, conjunction: ', ', titleSeparators: [' ', ' '] },
+  punctuation: { ...LATIN_PUNCTUATION, conjunction: '하고 ', titleSeparators: [' ', ' '] },
   names: {
     order: ['vintage', 'brand', 'model', 'metal', 'type'],
     colored: '{name}({color})',
-    quoted: '《{title}》',
+    quoted: '{title}',
     authored: '{author} {name}',
     forPlatform: '{platform}용 {name}',
+    sentence: '{name}입니다',
     set: '{name} {count}개 세트',
     setPrice: '일괄 {amount}',
   },
@@ -27,7 +28,7 @@ export const ko: Wording = {
       like_new: '거의 새것',
       good: '상태 양호',
       fair: '상태 보통',
-      poor: '하자 있음',
+      poor: '(상태 하)',
     },
   },
   labels: {
@@ -37,7 +38,6 @@ export const ko: Wording = {
     releaseYear: '출시 연도',
     condition: '상태',
     flaws: '하자',
-    note: '참고',
     price: '가격',
   },
   details: {
@@ -102,6 +102,7 @@ export const ko: Wording = {
     rust: ['녹 있음', '녹슨 곳'],
     wear: ['사용감 있음', '사용감'],
   },
+  noFlaws: { value: '없음', phrase: '{condition}. 하자는 없습니다' },
   faults: {
     partly: { title: '일부 고장', sentence: '일부 기능만 작동합니다' },
     no: { title: '부품용', sentence: '작동하지 않아 부품용이나 수리용으로 판매합니다' },
@@ -118,7 +119,7 @@ export const ko: Wording = {
     dial: '다이얼 사진',
     screen: '액정 사진',
     contents: '구성품 사진',
-    frame: '프레임 사진',
+    details: '자세한 정보',
     pages: '내지 사진',
     corners: '모서리 사진',
     neck: '넥 사진',
@@ -172,7 +173,7 @@ export const ko: Wording = {
       poor: ['상태는 좋지 않습니다'],
     },
     defects: '{condition}. {defects} 있는 점 참고해 주세요',
-    seePhotos: '{condition}. 자세한 상태는 이미지를 확인해 주세요',
+    seePhotos: '{condition}. 사진 꼭 확인해 주세요',
     working: '정상 작동하며 {condition}',
     predicate: '{condition}',
     intros: [
@@ -198,7 +199,7 @@ export const ko: Wording = {
       premium: ['{topic} 필요하시면 구매 전에 문의해 주세요', '{topic} 원하시면 말씀해 주세요'],
     },
     facebook: {
-      fastSale: ['관심 있으면 메시지 주세요', '원하시면 바로 메시지 주세요'],
+      fastSale: ['관심 있으시면 메시지 주세요', '원하시면 바로 메시지 주세요'],
       seo: ['자세한 내용은 메시지로 문의해 주세요', '문의는 메시지로 부탁드립니다'],
       premium: [
         '{topic} 필요하시면 편하게 메시지 보내 주세요',
@@ -206,7 +207,7 @@ export const ko: Wording = {
       ],
     },
     poshmark: {
-      fastSale: ['궁금한 점은 댓글 주세요!', '관심 있으면 댓글 남겨 주세요!'],
+      fastSale: ['궁금한 점은 댓글 주세요!', '관심 있으시면 댓글 남겨 주세요!'],
       seo: ['문의는 댓글로 남겨 주세요', '댓글로 편하게 물어보세요'],
       premium: ['{topic} 필요하시면 댓글 남겨 주세요', '{topic} 원하시면 댓글로 알려 주세요'],
     },
@@ -219,17 +220,17 @@ export const ko: Wording = {
       ],
     },
     vinted: {
-      fastSale: ['편하게 물어보세요', '관심 있으면 연락 주세요'],
+      fastSale: ['편하게 물어보세요', '관심 있으시면 연락 주세요'],
       seo: ['궁금한 점은 편하게 문의해 주세요', '문의 환영합니다'],
       premium: ['{topic} 필요하시면 편하게 말씀해 주세요', '{topic} 원하시면 알려 주세요'],
     },
     depop: {
-      fastSale: ['원하시면 DM 주세요', '질문은 DM 주세요'],
+      fastSale: ['원하시면 DM 주세요', '문의는 DM 주세요'],
       seo: ['자세한 문의는 DM으로 주세요', '문의는 DM 부탁드립니다'],
       premium: ['{topic} 필요하시면 DM 주세요', '{topic} 원하시면 DM 보내 주세요'],
     },
     etsy: {
-      fastSale: ['궁금한 점은 바로 물어보세요', '질문 있으면 메시지 남겨 주세요'],
+      fastSale: ['궁금한 점은 바로 물어보세요', '질문 있으시면 메시지 남겨 주세요'],
       seo: ['더 궁금한 점은 메시지로 남겨 주세요', '언제든 편하게 문의해 주세요'],
       premium: ['{topic} 필요하시면 메시지 남겨 주세요', '{topic} 원하시면 언제든 문의해 주세요'],
     },
@@ -240,7 +241,7 @@ export const ko: Wording = {
     },
     craigslist: {
       fastSale: ['가능한 시간 알려 주세요', '원하시면 연락 주세요'],
-      seo: ['관심 있으시면 연락 주세요', '궁금한 점은 연락 주세요'],
+      seo: ['문의는 편하게 연락 주세요', '궁금한 점은 연락 주세요'],
       premium: ['{topic} 필요하시면 연락 주세요', '{topic} 필요하시면 보내 드립니다'],
     },
   },

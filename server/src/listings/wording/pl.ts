@@ -11,7 +11,6 @@ export const pl: Wording = {
     flawPhraseRules: [
       [/^(?!.* (jest|są|nie) )(kilka|parę|drobne|lekkie|małe|niewielkie|ślady|rysy) /i, '{flaws}'],
     ],
-    flawClauseRules: [[/^(mał|drobn|lekk|niewielk)[ayi] /i, '{flaws}']],
   },
   punctuation: { ...LATIN_PUNCTUATION, conjunction: ' i ' },
   names: {
@@ -42,7 +41,6 @@ export const pl: Wording = {
     releaseYear: 'Rok premiery',
     condition: 'Stan',
     flaws: 'Wady',
-    note: 'Uwagi',
     price: 'Cena',
   },
   details: {
@@ -52,7 +50,7 @@ export const pl: Wording = {
     screenSize: { label: 'Przekątna ekranu', phrase: 'ekran {value}' },
     caseSize: { label: 'Koperta', phrase: 'koperta {value}' },
     color: { label: 'Kolor', phrase: 'kolor {value}' },
-    material: { label: 'Materiał', phrase: '{value}', sentence: 'Materiał to {value}' },
+    material: { label: 'Materiał', sentence: 'Materiał to {value}' },
     medium: { label: 'Technika', phrase: '{value}' },
     measurements: { label: 'Wymiary', phrase: 'wymiary {value}' },
     dimensions: { label: 'Wymiary', phrase: 'wymiary {value}' },
@@ -112,6 +110,7 @@ export const pl: Wording = {
     rust: ['rdza', 'ślady rdzy'],
     wear: ['ślady użytkowania', 'ślady użytkowania'],
   },
+  noFlaws: { value: 'brak', phrase: '{condition}, bez wad' },
   faults: {
     partly: { title: 'do naprawy', sentence: '[Działa|Działają] tylko częściowo' },
     no: { title: 'na części', sentence: 'Nie [działa|działają], na części lub do naprawy' },
@@ -128,7 +127,7 @@ export const pl: Wording = {
     dial: 'zdjęcia tarczy',
     screen: 'zdjęcia ekranu',
     contents: 'zdjęcia zawartości',
-    frame: 'zdjęcia ramy',
+    details: 'więcej szczegółów',
     pages: 'zdjęcia środka',
     corners: 'zdjęcia rogów',
     neck: 'zdjęcia gryfu',
@@ -147,13 +146,9 @@ export const pl: Wording = {
       '{price}, zależy mi na szybkiej sprzedaży',
       'Szybka sprzedaż: {price}',
       'Do wzięcia za {amount}',
-      '{price}, chcę szybko sprzedać',
+      '{price}, pilnie sprzedam',
     ],
-    leadsWithoutPrice: [
-      'Zależy mi na szybkiej sprzedaży',
-      'Szybka sprzedaż',
-      'Chcę szybko sprzedać',
-    ],
+    leadsWithoutPrice: ['Zależy mi na szybkiej sprzedaży', 'Szybka sprzedaż', 'Pilnie sprzedam'],
     conditions: {
       new: ['now[y|a|e|e]', 'now[y|a|e|e], {unused}'],
       like_new: ['jak now[y|a|e|e]'],
@@ -163,7 +158,7 @@ export const pl: Wording = {
     },
     defects: '{condition}, [ma|mają] {defects}',
     seePhotos: '{condition} (jak na zdjęciach)',
-    working: 'Wszystko działa, {condition}',
+    working: '{condition}. Wszystko działa',
   },
   seo: {
     intros: ['Na sprzedaż {name}', 'Do sprzedania {name}', '{name} na sprzedaż'],
@@ -186,7 +181,7 @@ export const pl: Wording = {
       poor: ['w słabym stanie'],
     },
     defects: '{condition}, [ma|mają] {defects}',
-    seePhotos: '{condition}, co widać na fotografiach',
+    seePhotos: '{condition}, co widać na zdjęciach',
     working: '[działa|działają] prawidłowo i [jest|są] {condition}',
     predicate: '[jest|są] {condition}',
     intros: ['Na sprzedaż {name}. {Predicate}', 'Do sprzedania {summary}', 'Na sprzedaż {summary}'],
@@ -196,12 +191,12 @@ export const pl: Wording = {
       'Do sprzedania {name}. {Predicate}',
       '{name}. {Predicate}',
     ],
-    prices: ['Cena: {price}', 'Sprzedam za {amount}', 'Cena {price}', 'Cena wynosi {price}'],
+    prices: ['Cena: {price}', 'Cena {price}', 'Sprzedam za {price}'],
     priceTerms: { welcome: '{sentence}, do negocjacji', firm: '{sentence}, bez negocjacji' },
   },
   voices: {
     ebay: {
-      fastSale: ['Kup teraz albo napisz, jeśli masz pytania', 'Pytania? Wyślij wiadomość'],
+      fastSale: ['Kup teraz albo napisz, jeśli masz pytania', 'W razie pytań proszę pisać'],
       seo: [
         'W razie pytań proszę o kontakt przed zakupem',
         'Na pytania chętnie odpowiem przed zakupem',
@@ -216,10 +211,7 @@ export const pl: Wording = {
     poshmark: {
       fastSale: ['Pytania? Zostaw komentarz!', 'Daj znać w komentarzu!'],
       seo: ['Masz pytania? Napisz w komentarzu', 'Na pytania odpowiem w komentarzach'],
-      premium: [
-        'Mogę dodać {topic}, daj znać w komentarzu',
-        'Chętnie dodam {topic}, wystarczy komentarz',
-      ],
+      premium: ['Na życzenie dodam {topic}', 'Chętnie dodam {topic}, wystarczy komentarz'],
     },
     mercari: {
       fastSale: ['Kup od razu albo napisz', 'Masz pytanie? Napisz'],
@@ -242,7 +234,7 @@ export const pl: Wording = {
       premium: ['Z przyjemnością prześlę {topic}', 'Na życzenie chętnie prześlę {topic}'],
     },
     offerup: {
-      fastSale: ['Napisz, umówimy się', 'Chcesz? Napisz'],
+      fastSale: ['Zainteresowanych proszę o wiadomość', 'Chcesz? Napisz'],
       seo: ['W razie pytań napisz', 'Zapraszam do kontaktu'],
       premium: ['Mogę podesłać {topic}', 'Daj znać, to podeślę {topic}'],
     },

@@ -16,11 +16,11 @@ export const pt: Wording = {
       ],
     ],
     pluralizeNoun: pluralizePortugueseNoun,
-    typeNames: { wristwatch: 'Relógio' },
+    typeNames: { wristwatch: 'Relógio', hybrid_bike: 'Bicicleta híbrida' },
   },
   punctuation: { ...LATIN_PUNCTUATION, conjunction: ' e ' },
   names: {
-    order: ['set', 'type', 'vintage', 'brand', 'model', 'metal', 'color'],
+    order: ['set', 'type', 'vintage', 'brand', 'model', 'metal', 'material', 'color'],
     colored: '{name} {color}',
     quoted: '"{title}"',
     authored: '{name} de {author}',
@@ -47,7 +47,6 @@ export const pt: Wording = {
     releaseYear: 'Ano de lançamento',
     condition: 'Estado',
     flaws: 'Detalhes',
-    note: 'Obs.',
     price: 'Valor',
   },
   details: {
@@ -71,7 +70,7 @@ export const pt: Wording = {
     edition: { label: 'Edição', phrase: 'edição {value}' },
     isbn: { label: 'ISBN', phrase: 'ISBN {value}' },
     barcode: { label: 'Código de barras' },
-    included: { label: 'Acompanha', phrase: 'com {value}', sentence: '[Vai|Vão] com {value}' },
+    included: { label: 'Acompanha', phrase: 'com {value}', sentence: 'Acompanha {value}' },
   },
   statuses: {
     unlocked: { label: 'Operadora', value: 'desbloqueado', phrase: 'desbloqueado' },
@@ -113,11 +112,12 @@ export const pt: Wording = {
     cracked_screen: ['tela trincada', 'a tela trincada'],
     crack: ['trincado', 'um trincado'],
     stain: ['mancha', 'uma mancha'],
-    scuffs: ['ralados', 'ralados'],
+    scuffs: ['riscos', 'riscos'],
     tear: ['rasgo', 'um rasgo'],
     rust: ['ferrugem', 'ferrugem'],
     wear: ['com marcas de uso', 'marcas de uso'],
   },
+  noFlaws: { value: 'nenhum', phrase: '{condition}, sem defeitos' },
   faults: {
     partly: { title: 'com defeito', sentence: '[Funciona|Funcionam] só em parte' },
     no: {
@@ -137,7 +137,7 @@ export const pt: Wording = {
     dial: 'mais fotos do mostrador',
     screen: 'mais fotos da tela',
     contents: 'fotos do conteúdo',
-    frame: 'mais fotos do quadro',
+    details: 'mais detalhes',
     pages: 'fotos das páginas',
     corners: 'fotos dos cantos',
     neck: 'mais fotos do braço',
@@ -163,7 +163,7 @@ export const pt: Wording = {
     },
     defects: '{condition}, com {defects}',
     seePhotos: '{condition}, veja as fotos',
-    working: 'Funcionando e {condition}',
+    working: 'funcionando e {condition}',
   },
   seo: {
     intros: ['{name} à venda', 'Vendo {name}', 'À venda: {name}'],
@@ -186,14 +186,14 @@ export const pt: Wording = {
       poor: ['em más condições'],
     },
     defects: '{condition}, com {defects}',
-    seePhotos: '{condition}, conforme as imagens',
+    seePhotos: '{condition}, conforme as fotos',
     working: '[funciona|funcionam] normalmente e [está|estão] {condition}',
     predicate: '[está|estão] {condition}',
     intros: ['Vendo {name} {condition}', 'Vendo {name}. {Predicate}'],
     detailedIntros: [
       'Vendo {summary}',
       'Vendo {name}. {Predicate}',
-      'Estou vendendo {name}. {Predicate}',
+      'À venda: {name}. {Predicate}',
       '{name}. {Predicate}',
     ],
     prices: ['O valor é {price}', 'Estou pedindo {price}', 'O preço é {price}'],
@@ -201,7 +201,7 @@ export const pt: Wording = {
   },
   voices: {
     ebay: {
-      fastSale: ['Compre agora ou me mande sua dúvida', 'Dúvidas? Mande uma mensagem'],
+      fastSale: ['Qualquer dúvida, é só mandar mensagem', 'Dúvidas? Mande uma mensagem'],
       seo: ['Tire suas dúvidas antes de comprar', 'Respondo a qualquer dúvida antes da compra'],
       premium: ['Se quiser {topic}, entre em contato', 'Posso enviar {topic}, é só avisar'],
     },
@@ -217,12 +217,12 @@ export const pt: Wording = {
     },
     mercari: {
       fastSale: ['Pode comprar direto ou me chamar', 'Qualquer dúvida, me chama'],
-      seo: ['Pergunte antes de comprar', 'Em caso de dúvida, pergunte antes da compra'],
+      seo: ['Pode tirar suas dúvidas antes de comprar', 'Qualquer dúvida, estou à disposição'],
       premium: ['Se quiser {topic}, é só avisar', 'Fico à disposição se quiser {topic}'],
     },
     vinted: {
       fastSale: ['Qualquer dúvida, é só perguntar', 'Gostou? Me chama'],
-      seo: ['Para mais detalhes, é só perguntar', 'Pode perguntar à vontade'],
+      seo: ['Se tiver dúvidas, é só perguntar', 'Pode perguntar à vontade'],
       premium: ['Se quiser {topic}, é só falar', 'Posso mandar {topic}, se precisar'],
     },
     depop: {
@@ -233,7 +233,7 @@ export const pt: Wording = {
     etsy: {
       fastSale: ['Escreva se tiver dúvidas', 'Alguma dúvida? É só me escrever'],
       seo: ['Escreva se quiser saber mais', 'Fico à disposição para dúvidas'],
-      premium: ['Escreva se quiser {topic}', 'Envio {topic} com prazer'],
+      premium: ['Escreva se quiser {topic}', 'Posso enviar {topic}, se quiser'],
     },
     offerup: {
       fastSale: ['Me chama pra combinar', 'Quer? Me chama'],

@@ -39,7 +39,6 @@ export const tr: Wording = {
     releaseYear: 'Çıkış yılı',
     condition: 'Durumu',
     flaws: 'Kusur',
-    note: 'Not',
     price: 'Fiyat',
   },
   details: {
@@ -55,7 +54,7 @@ export const tr: Wording = {
     measurements: { label: 'Ölçüler', phrase: '{value}', sentence: 'Ölçüleri {value}' },
     dimensions: { label: 'Ölçüler', phrase: '{value}', sentence: 'Ölçüleri {value}' },
     storage: { label: 'Hafıza', phrase: '{value}' },
-    year: { label: 'Yıl', phrase: '{value} yapımı' },
+    year: { label: 'Yıl', phrase: '{value} model' },
     publicationYear: { label: 'Basım yılı', phrase: '{value} basımı' },
     platform: { label: 'Platform' },
     author: { label: 'Yazar' },
@@ -63,7 +62,7 @@ export const tr: Wording = {
     edition: { label: 'Baskı' },
     isbn: { label: 'ISBN', phrase: 'ISBN {value}' },
     barcode: { label: 'Barkod' },
-    included: { label: 'Yanında', phrase: '{value} ile birlikte', sentence: '{value} mevcut' },
+    included: { label: 'İçerik', phrase: '{value} ile birlikte', sentence: '{value} mevcut' },
   },
   statuses: {
     unlocked: { label: 'Operatör kilidi', value: 'yok', phrase: 'tüm operatörlere açık' },
@@ -105,11 +104,12 @@ export const tr: Wording = {
     cracked_screen: ['ekranı çatlak', 'ekranında çatlak'],
     crack: ['çatlak var', 'bir çatlağı'],
     stain: ['leke var', 'bir lekesi'],
-    scuffs: ['sürtme izleri var', 'sürtme izleri'],
+    scuffs: ['yüzeysel izler var', 'yüzeysel izler'],
     tear: ['yırtık var', 'bir yırtığı'],
     rust: ['pas var', 'pas izleri'],
     wear: ['yıpranma var', 'kullanıma bağlı yıpranma'],
   },
+  noFlaws: { value: 'yok', phrase: '{condition}, kusuru yok' },
   faults: {
     partly: { title: 'kısmen çalışıyor', sentence: 'Kısmen çalışıyor' },
     no: { title: 'arızalı', sentence: 'Çalışmıyor, yedek parça veya tamir için uygun' },
@@ -129,7 +129,7 @@ export const tr: Wording = {
     dial: 'kadran fotoğrafları',
     screen: 'ekran fotoğrafları',
     contents: 'içerik fotoğrafı',
-    frame: 'kadro fotoğrafları',
+    details: 'detaylı bilgi',
     pages: 'iç sayfa fotoğrafları',
     corners: 'köşe fotoğrafları',
     neck: 'sap ve gövde fotoğrafları',
@@ -145,14 +145,14 @@ export const tr: Wording = {
   followInvitation: 'Yeni ilanlar için takip edebilirsiniz',
   fastSale: {
     leads: [
-      'Acil satılık, {price}',
+      'Uygun fiyata satılık: {price}',
       'Sadece {amount}',
-      '{price}, acil satıyorum',
+      'Hemen alana {price}',
       '{price}, ilk yazan alır',
     ],
     leadsWithoutPrice: ['Acil satılık', 'Hemen satmak istiyorum', 'İlk yazan alır'],
     conditions: {
-      new: ['sıfır', 'sıfır, {unused}'],
+      new: ['sıfır ürün', 'sıfır ve {unused}'],
       like_new: ['sıfır gibi'],
       good: ['durumu iyi'],
       fair: ['durumu orta'],
@@ -160,7 +160,7 @@ export const tr: Wording = {
     },
     defects: '{condition}, {defects} var',
     seePhotos: '{condition}, fotoğrafları inceleyebilirsiniz',
-    working: 'Çalışıyor, {condition}',
+    working: '{condition}. Çalışır durumda',
   },
   seo: {
     intros: ['Satılık {name}', '{name} satılık', '{name} satılıktır'],
@@ -184,13 +184,13 @@ export const tr: Wording = {
       poor: ['kötü durumda'],
     },
     defects: '{condition}, {defects} var',
-    seePhotos: '{condition}, görselleri inceleyebilirsiniz',
+    seePhotos: '{condition} (fotoğraflardaki gibi)',
     working: 'sorunsuz çalışıyor ve {condition}',
-    predicate: 'ürün {condition}',
+    predicate: '{condition}',
     intros: [
-      '{name} satıyorum, {condition}',
+      '{summary}',
       'Satılık {summary}',
-      '{name} satıyorum. {Predicate}',
+      '{name} satılıktır. {Predicate}',
       'Satılık {name}. {Predicate}',
     ],
     detailedIntros: [
@@ -198,14 +198,20 @@ export const tr: Wording = {
       'Satılık {name}. {Predicate}',
       '{summary}',
       'Satılık {summary}',
-      '{bareName} satıyorum, {facts}. {Predicate}',
+      '{bareName} satılıktır; {facts}. {Predicate}',
     ],
-    prices: ['Fiyatı {amount}', 'Fiyat: {price}', '{price} istiyorum'],
+    prices: [
+      'Fiyatı {amount}',
+      'Fiyat: {price}',
+      'Satış fiyatı {amount}',
+      'Fiyat {price}',
+      'Satış fiyatı: {price}',
+    ],
     priceTerms: { welcome: '{sentence}, pazarlık payı var', firm: '{sentence}, pazarlık yok' },
   },
   voices: {
     ebay: {
-      fastSale: ['Hemen alabilir veya soru sorabilirsiniz', 'Sorunuz varsa mesaj atabilirsiniz'],
+      fastSale: ['Sorularınız için mesaj atabilirsiniz', 'Sorunuz varsa mesaj atabilirsiniz'],
       seo: [
         'Sorularınızı satın almadan önce iletebilirsiniz',
         'Merak ettikleriniz için mesaj gönderebilirsiniz',
@@ -226,7 +232,7 @@ export const tr: Wording = {
       premium: ['{topic} için yorum bırakabilirsiniz', '{topic} için yorum yazmanız yeterli'],
     },
     mercari: {
-      fastSale: ['Direkt alabilir veya yazabilirsiniz', 'Sorular için mesaj atabilirsiniz'],
+      fastSale: ['Direkt alabilir veya yazabilirsiniz', 'Sorunuz olursa yazabilirsiniz'],
       seo: ['Sorularınız için mesaj atabilirsiniz', 'Detaylı bilgi için yazabilirsiniz'],
       premium: [
         '{topic} için satın almadan önce yazabilirsiniz',

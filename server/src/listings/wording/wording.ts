@@ -27,7 +27,7 @@ export type Alternatives = Template[];
 export type TextRule = [pattern: RegExp, template: Template];
 
 export type NamePart =
-  'set' | 'vintage' | 'brand' | 'model' | 'color' | 'metal' | 'material' | 'type';
+  'set' | 'vintage' | 'brand' | 'model' | 'color' | 'metal' | 'material' | 'size' | 'type';
 
 export interface Grammar {
   /** `romance`: masculine, feminine, then their plurals. `three_genders`: masculine, feminine, neuter, plural. */
@@ -47,6 +47,8 @@ export interface Grammar {
   flawClauseRules?: TextRule[];
   pluralizeNoun?: (noun: string) => string;
   toTitleCase?: (text: string) => string;
+  /** For an `included` fact: "the original box". */
+  addArticle?: (text: string) => string;
   /** Corrects the word order of a size's phrase. */
   reorderSize?: (phrase: string) => string;
   /** Replacements for catalog names that sellers do not use, by type ID. */
@@ -61,8 +63,8 @@ export interface Punctuation {
   listSeparator: string;
   labelSeparator: string;
   conjunction: string;
-  /** Before a flaw's clause: after a good grade, and after a fair or poor one. Default to `listSeparator`. */
-  flawSeparators?: [contrast: string, addition: string];
+  /** Between a good grade and a flaw's clause. Defaults to `listSeparator`, which suits any grade. */
+  contrastSeparator?: string;
   /** Replaces the marketplace's title separators. */
   titleSeparators?: [afterName: string, betweenFacts: string];
 }
@@ -84,8 +86,7 @@ export interface DetailWording {
 
 /** How one style states the condition. Each template extends `{condition}`. */
 export interface ConditionWording {
-  /** `excellent` replaces `like_new` for art and collectibles. */
-  conditions: Record<Condition, Alternatives> & { excellent?: Alternatives };
+  conditions: Record<Condition, Alternatives>;
   /** Takes `{defects}`, a list of noun phrases. */
   defects: Template;
   /** For a fair or poor item with no flaw on record, which must not read as merely used. */
@@ -116,13 +117,18 @@ export interface Wording {
     /** Parts that are not listed follow the name in a title. */
     order: NamePart[];
     colored: Template;
+    /** Takes `{year}`. Without it, the year follows the name. */
+    vintage?: Template;
     quoted: Template;
     authored: Template;
     authoredBeforeVowel?: Template;
     forPlatform: Template;
+    /** For a language in which a bare name is not a sentence. */
+    sentence?: Template;
     set: Template;
     setPrice: Template;
-    /** Replaces `setPrice` for a set of two. */
+    /** Replace `set` and `setPrice` for a set of two. */
+    pair?: Template;
     pairPrice?: Template;
   };
   title: {
@@ -130,10 +136,10 @@ export interface Wording {
     /** Can take `{year}`. */
     vintage: Template;
     author: Template;
-    conditions: Record<Condition, Template> & { excellent?: Template };
+    conditions: Record<Condition, Template>;
   };
   labels: Record<
-    'brand' | 'model' | 'type' | 'releaseYear' | 'condition' | 'flaws' | 'note' | 'price',
+    'brand' | 'model' | 'type' | 'releaseYear' | 'condition' | 'flaws' | 'price',
     string
   >;
   /** `shoeSize` defaults to `size`, and `decade` to `year`. */
@@ -147,6 +153,8 @@ export interface Wording {
   operations?: Record<Operation, Template>;
   /** `name` follows a label; `phrase` goes into a style's `defects`. */
   damages: Record<Damage, [name: string, phrase: string]>;
+  /** `value` follows the label; `phrase` extends `{condition}`. */
+  noFlaws: { value: string; phrase: Template };
   faults: Record<Fault, { title: Template; sentence: Template }>;
   /** Replace the condition when the grade is good or better but the item is faulty. */
   cosmeticConditions: Record<'like_new' | 'good', Template>;
@@ -156,9 +164,12 @@ export interface Wording {
   fastSale: ConditionWording & {
     leads: Alternatives;
     leadsWithoutPrice: Alternatives;
+    /** State a firm price, in place of the `firm` term. */
+    firmLeads?: Alternatives;
   };
   seo: Omit<ConditionWording, 'defects'> & {
-    intros: Alternatives;
+    /** With these, `conditions` are the values of a row. Without, they follow the name in the first sentence. */
+    intros?: Alternatives;
     /** Replace `intros` for an item that has been used. */
     usedIntros?: Alternatives;
   };

@@ -5,6 +5,7 @@ export const zh: Wording = {
   grammar: {
     statementPattern: /^(带|含|有|无|没|不|仅|只|送)|齐全|都在|缺|裸机/,
     flawClauseRules: [[/有|了/, '{flaws}']],
+    typeNames: { book: '书' },
     priceFormats: { CNY: '{amount}元' },
   },
   punctuation: {
@@ -31,9 +32,9 @@ export const zh: Wording = {
     conditions: {
       new: '全新',
       like_new: '几乎全新',
-      good: '品相良好',
-      fair: '品相一般',
-      poor: '品相较差',
+      good: '成色不错',
+      fair: '成色一般',
+      poor: '成色较差',
     },
   },
   labels: {
@@ -43,7 +44,6 @@ export const zh: Wording = {
     releaseYear: '上市年份',
     condition: '成色',
     flaws: '瑕疵',
-    note: '备注',
     price: '价格',
   },
   details: {
@@ -53,7 +53,7 @@ export const zh: Wording = {
     screenSize: { label: '屏幕尺寸', phrase: '屏幕{value}' },
     caseSize: { label: '表径', phrase: '表径{value}' },
     color: { label: '颜色', phrase: '{value}' },
-    material: { label: '材质', phrase: '{value}的' },
+    material: { label: '材质', phrase: '{value}材质' },
     medium: { label: '材质', phrase: '{value}' },
     measurements: { label: '实测尺寸', phrase: '实测{value}' },
     dimensions: { label: '尺寸', phrase: '大小{value}', sentence: '尺寸{value}' },
@@ -91,7 +91,7 @@ export const zh: Wording = {
     purple: '紫色',
     pink: '粉色',
   },
-  metals: { base_metal: '合金', plated: '电镀', silver: '银', gold: '金', platinum: '铂金' },
+  metals: { base_metal: '合金', plated: '电镀', silver: '银质', gold: '金质', platinum: '铂金' },
   unused: { used: '未使用', worn: '未使用', read: '未翻阅', played: '未使用' },
   damages: {
     cracked_screen: ['屏幕有裂痕', '屏幕裂痕'],
@@ -102,6 +102,7 @@ export const zh: Wording = {
     rust: ['有锈迹', '锈迹'],
     wear: ['有使用痕迹', '使用痕迹'],
   },
+  noFlaws: { value: '无', phrase: '{condition}，没有瑕疵' },
   faults: {
     partly: { title: '部分功能故障', sentence: '只有部分功能能用' },
     no: { title: '已坏 可拆件', sentence: '已无法使用，适合拆件或维修' },
@@ -118,7 +119,7 @@ export const zh: Wording = {
     dial: '表盘细节',
     screen: '屏幕细节',
     contents: '里面的配件',
-    frame: '车架细节',
+    details: '更多细节',
     pages: '内页',
     corners: '边角细节',
     neck: '琴颈细节',
@@ -138,9 +139,9 @@ export const zh: Wording = {
     conditions: {
       new: ['全新', '全新{unused}'],
       like_new: ['几乎全新'],
-      good: ['品相不错'],
-      fair: ['品相一般'],
-      poor: ['品相较差'],
+      good: ['成色不错'],
+      fair: ['成色一般'],
+      poor: ['成色较差'],
     },
     defects: '{condition}，有{defects}',
     seePhotos: '{condition}，具体看图',
@@ -162,10 +163,10 @@ export const zh: Wording = {
   premium: {
     conditions: {
       new: ['东西是全新的', '全新{unused}'],
-      like_new: ['品相接近全新'],
-      good: ['整体品相不错', '整体状态不错'],
-      fair: ['整体品相一般'],
-      poor: ['整体品相较差'],
+      like_new: ['成色接近全新'],
+      good: ['整体成色不错', '整体状态不错'],
+      fair: ['整体成色一般'],
+      poor: ['整体成色较差'],
     },
     defects: '{condition}，有{defects}',
     seePhotos: '{condition}，具体请看图片',
@@ -177,7 +178,7 @@ export const zh: Wording = {
       '{name}。{predicate}',
       '{bareName}转让，{facts}。{predicate}',
     ],
-    prices: ['{price}出', '{price}转让', '{price}转给需要的人'],
+    prices: ['{price}出', '价格{amount}', '售价{amount}', '{price}可出', '{price}转给需要的人'],
     priceTerms: { welcome: '{sentence}，价格可以商量', firm: '{sentence}，谢绝议价' },
   },
   voices: {
@@ -222,7 +223,7 @@ export const zh: Wording = {
       premium: ['想看{topic}可以发消息', '想看{topic}请联系我'],
     },
     craigslist: {
-      fastSale: ['联系我约时间', '想要的请联系我'],
+      fastSale: ['有意请联系', '想要的请联系我'],
       seo: ['有意者请联系', '有问题欢迎联系'],
       premium: ['想看{topic}欢迎联系', '想看{topic}可以来信问我'],
     },
