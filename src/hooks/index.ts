@@ -3,6 +3,7 @@ export * from './useAnimatedProgress';
 export * from './useConditionOptions';
 export * from './useErrorMessage';
 export * from './useFactFormatter';
+export * from './useIosAnnouncement';
 export * from './useItemName';
 export * from './useLocale';
 export * from './useMoney';

@@ -32,8 +32,7 @@ function createUploadConfig(
     url,
     data,
     signal,
-    // Android rejects the body unless the type is set; the platform appends the boundary.
-    headers: { 'Content-Type': 'multipart/form-data', [HEADERS.idempotencyKey]: idempotencyKey },
+    headers: { [HEADERS.idempotencyKey]: idempotencyKey },
     onUploadProgress: event => onProgress?.(event.progress ?? 0),
   };
 }

@@ -1,11 +1,16 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { getItemName } from '@tagworth/contract';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
+import { TAB_ROLE } from '../../src/components/common';
 import type { PricedItem } from '../../src/domain';
 import { itemAdded, profileUpdated, saveChanges } from '../../src/store';
 import type { AppServices } from '../../src/types/services';
 import { startRuntime } from './createTestServices';
+
+/** The tab navigator updates its state from a timer after each transition. */
+const TAB_TRANSITION_MS = 60;
 
 /** Stores an onboarded profile and the result of `actions`, then launches the app on that storage. */
 export async function renderApp(services: AppServices, actions: UnknownAction[] = []) {
@@ -15,7 +20,8 @@ export async function renderApp(services: AppServices, actions: UnknownAction[] 
 
   render(<App services={services} />);
   // Start-up and the first sync are promise chains, which settle before the next macrotask.
-  await act(() => new Promise(resolve => setTimeout(resolve)));
+  await act(() => delay(0));
+  await act(() => delay(TAB_TRANSITION_MS));
 }
 
 /** Launches the app with `item` stored, and opens its Item screen. */
@@ -34,10 +40,23 @@ export async function readStoredState(services: AppServices) {
   return store.getState();
 }
 
+/** Jest runs as iOS, where a tab is a button with a selection state. */
+async function findTab(name: string | RegExp) {
+  const controls = await screen.findAllByRole(TAB_ROLE, { name });
+  const tabs = controls.filter(({ props }) => props.accessibilityState.selected !== undefined);
+  expect(tabs).toHaveLength(1);
+  return tabs[0];
+}
+
 /** Waits until the control exists and is enabled. */
 export async function pressControl(name: string | RegExp, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
+  const control = await (role === 'tab'
+    ? findTab(name)
+    : screen.findByRole(role, { name, disabled: false }));
   await act(async () => fireEvent.press(control));
+  if (role === 'tab') {
+    await act(() => delay(TAB_TRANSITION_MS));
+  }
 }
 
 export async function enterText(label: string | RegExp, text: string) {

@@ -2,6 +2,7 @@
 import '../../src/polyfills';
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -10,6 +11,8 @@ jest.mock(
 );
 
 setUpTests();
+// Makes `Animated` finish immediately, instead of updating state after a test step has ended.
+jest.spyOn(Platform, 'isDisableAnimations', 'get').mockReturnValue(true);
 configure({ asyncUtilTimeout: 10_000 });
 
 notifyManager.setNotifyFunction(notify => act(notify));

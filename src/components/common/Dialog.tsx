@@ -14,6 +14,8 @@ export interface DialogProps {
   message?: string;
   /** Called by the cancel button and Android's back button. A tap outside does not close a dialog. */
   onClose(): void;
+  /** Called when the opening animation has finished. */
+  onShow?(): void;
 }
 
 export const Dialog = ({
@@ -21,6 +23,7 @@ export const Dialog = ({
   title,
   message,
   onClose,
+  onShow,
   children,
 }: PropsWithChildren<DialogProps>) => {
   const styles = useStyles();
@@ -37,6 +40,7 @@ export const Dialog = ({
       animationInTiming={FADE_DURATION_MS}
       animationOutTiming={FADE_DURATION_MS}
       statusBarTranslucent
+      onModalShow={() => onShow?.()}
       onBackButtonPress={onClose}
       style={styles.modal}
     >

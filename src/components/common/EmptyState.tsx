@@ -1,14 +1,17 @@
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { SPACING } from '../../config';
 import { useTheme } from '../../hooks';
 import { AppText } from './AppText';
 import { TAG_PATH } from './BrandMark';
 import { Button, type ButtonProps } from './Button';
+import { CenteredContent } from './CenteredContent';
 import { Icon, type IconSource } from './Icon';
 
 const ILLUSTRATION_SIZE = 120;
+/** In a shorter window, the illustration would push the text out of view. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 640;
 
 interface EmptyStateProps {
   title: string;
@@ -25,10 +28,11 @@ export const EmptyState = ({
   action,
 }: EmptyStateProps) => {
   const { colors } = useTheme();
+  const isShortWindow = useWindowDimensions().height < MIN_ILLUSTRATED_WINDOW_HEIGHT;
 
   return (
-    <View style={styles.container}>
-      <View aria-hidden>
+    <CenteredContent>
+      <View aria-hidden style={isShortWindow && styles.hidden}>
         <Svg width={ILLUSTRATION_SIZE} height={ILLUSTRATION_SIZE}>
           <Circle cx={60} cy={60} r={58} fill={colors.brandSoft} />
           <G transform="translate(12 12)">
@@ -58,18 +62,12 @@ export const EmptyState = ({
         )}
       </View>
       {action && <Button style={styles.action} {...action} />}
-    </View>
+    </CenteredContent>
   );
 };
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.md,
-    padding: SPACING.md,
-  },
+  hidden: { display: 'none' },
   icon: { position: 'absolute', left: 53, top: 53 },
   text: { width: '100%', maxWidth: 320, gap: SPACING.xs },
   action: { minWidth: 200, maxWidth: '100%' },

@@ -1,26 +1,16 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { SPACING } from '../../config';
+import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../../hooks';
 import { AppText } from './AppText';
+import { CenteredContent } from './CenteredContent';
 
 export const LoadingState = ({ message }: { message: string }) => {
   const { colors } = useTheme();
   return (
-    <View aria-live="polite" style={styles.container}>
+    <CenteredContent aria-live="polite">
       <ActivityIndicator aria-hidden size="large" color={colors.brand} />
       <AppText color="inkMuted" align="center">
         {message}
       </AppText>
-    </View>
+    </CenteredContent>
   );
 };
-
-const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.md,
-    padding: SPACING.xl,
-  },
-});

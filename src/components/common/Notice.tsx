@@ -1,7 +1,7 @@
 import InfoIcon from 'lucide-react-native/icons/info';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { RADII, SPACING, type Tone, TONES } from '../../config';
-import { useTheme } from '../../hooks';
+import { useIosAnnouncement, useTheme } from '../../hooks';
 import { AppText } from './AppText';
 import { Icon, type IconSource } from './Icon';
 import { Touchable } from './Touchable';
@@ -26,6 +26,7 @@ export const Notice = ({
 }: NoticeProps) => {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  useIosAnnouncement(tone === 'low' ? (title ?? message) : undefined);
 
   return (
     <View

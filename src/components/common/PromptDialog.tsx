@@ -1,6 +1,6 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, type Ref, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 import { z } from 'zod';
 import { useValidatedForm } from '../../hooks';
 import { ButtonRow } from './ButtonRow';
@@ -18,8 +18,13 @@ interface PromptDialogProps<Value> extends DialogProps {
   onSubmit(value: Value): void;
 }
 
+interface PromptFormHandle {
+  focusField(): void;
+}
+
 // A separate component, so that the form mounts with `initialText` each time the dialog opens.
 const PromptForm = <Value,>({
+  ref,
   isOpen,
   label,
   initialText = '',
@@ -28,10 +33,12 @@ const PromptForm = <Value,>({
   inputProps,
   onSubmit,
   onClose,
-}: PromptDialogProps<Value>) => {
+}: PromptDialogProps<Value> & { ref: Ref<PromptFormHandle> }) => {
   const { t } = useTranslation();
   const formSchema: z.ZodType<{ value: Value }, { value: string }> = z.object({ value: schema });
   const form = useValidatedForm(formSchema, { value: initialText });
+
+  useImperativeHandle(ref, () => ({ focusField: () => form.setFocus('value') }));
 
   const submitForm = form.handleSubmit(({ value }) => {
     if (isOpen) {
@@ -46,7 +53,8 @@ const PromptForm = <Value,>({
         control={form.control}
         name="value"
         label={label}
-        autoFocus
+        // Android opens no keyboard for a field that is focused before its dialog is shown.
+        autoFocus={Platform.OS !== 'android'}
         selectTextOnFocus
         enterKeyHint="done"
         submitBehavior="submit"
@@ -67,9 +75,12 @@ const PromptForm = <Value,>({
 export const PromptDialog = <Value,>({
   children,
   ...props
-}: PropsWithChildren<PromptDialogProps<Value>>) => (
-  <Dialog {...props}>
-    <PromptForm {...props} />
-    {children}
-  </Dialog>
-);
+}: PropsWithChildren<PromptDialogProps<Value>>) => {
+  const formRef = useRef<PromptFormHandle>(null);
+  return (
+    <Dialog {...props} onShow={() => formRef.current?.focusField()}>
+      <PromptForm ref={formRef} {...props} />
+      {children}
+    </Dialog>
+  );
+};

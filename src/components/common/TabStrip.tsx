@@ -3,6 +3,7 @@ import { CONTROL_HEIGHT, SPACING } from '../../config';
 import { createThemedStyles } from '../../hooks';
 import { AppText } from './AppText';
 import type { SelectProps } from './selectProps';
+import { TAB_ROLE } from './tabRole';
 import { Touchable } from './Touchable';
 
 /** Underlined tabs. They wrap onto a second row when their labels exceed the available width. */
@@ -20,7 +21,7 @@ export const TabStrip = <Value extends string>({
         return (
           <Touchable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selected]}

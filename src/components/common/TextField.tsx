@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { CONTROL_HEIGHT, RADII, SPACING, TYPOGRAPHY } from '../../config';
-import { createThemedStyles, useTheme } from '../../hooks';
+import { createThemedStyles, useIosAnnouncement, useTheme } from '../../hooks';
 import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Icon, type IconSource } from './Icon';
 
@@ -36,6 +36,7 @@ export const TextField = ({
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useIosAnnouncement(error);
 
   return (
     <View style={styles.container}>
@@ -73,14 +74,15 @@ export const TextField = ({
         {trailing}
       </View>
       {!!(error ?? hint) && (
-        <AppText
-          role={error ? 'alert' : undefined}
-          aria-live="polite"
-          variant="bodySmall"
-          color={error ? 'danger' : 'inkMuted'}
-        >
-          {error ?? hint}
-        </AppText>
+        <View aria-live="polite">
+          <AppText
+            role={error ? 'alert' : undefined}
+            variant="bodySmall"
+            color={error ? 'danger' : 'inkMuted'}
+          >
+            {error ?? hint}
+          </AppText>
+        </View>
       )}
     </View>
   );

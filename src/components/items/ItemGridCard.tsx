@@ -1,23 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config';
 import type { SavedItem } from '../../domain';
 import { useItemName } from '../../hooks';
-import { AppText, Card } from '../common';
+import { AppText } from '../common';
+import { ItemCard } from './ItemCard';
 import { ItemPhoto } from './ItemPhoto';
 import { ItemPriceText } from './ItemPriceText';
 import { ItemStatusBadge } from './ItemStatusBadge';
 
 export const ItemGridCard = ({ item }: { item: SavedItem }) => {
-  const navigation = useNavigation();
   const getName = useItemName();
 
   return (
-    <Card
-      isFlush
-      onPress={() => navigation.navigate('Item', { itemId: item.id })}
-      style={styles.card}
-    >
+    <ItemCard itemId={item.id} style={styles.card}>
       <View>
         <ItemPhoto item={item} style={styles.photo} />
         <View style={styles.badge}>
@@ -30,7 +25,7 @@ export const ItemGridCard = ({ item }: { item: SavedItem }) => {
         </AppText>
         <ItemPriceText item={item} variant="label" />
       </View>
-    </Card>
+    </ItemCard>
   );
 };
 

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config';
 import type { SavedItem } from '../../domain';
 import { useItemName } from '../../hooks';
-import { AppText, Card } from '../common';
+import { AppText } from '../common';
+import { ItemCard } from './ItemCard';
 import { ItemPhoto } from './ItemPhoto';
 import { ItemPriceText } from './ItemPriceText';
 import { ItemStatusBadge } from './ItemStatusBadge';
@@ -16,15 +16,10 @@ interface ItemRowCardProps {
 }
 
 export const ItemRowCard = memo(({ item, caption }: ItemRowCardProps) => {
-  const navigation = useNavigation();
   const getName = useItemName();
 
   return (
-    <Card
-      isFlush
-      onPress={() => navigation.navigate('Item', { itemId: item.id })}
-      style={styles.card}
-    >
+    <ItemCard itemId={item.id} style={styles.card}>
       <ItemPhoto item={item} style={styles.photo} />
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={2}>
@@ -40,7 +35,7 @@ export const ItemRowCard = memo(({ item, caption }: ItemRowCardProps) => {
           )}
         </View>
       </View>
-    </Card>
+    </ItemCard>
   );
 });
 

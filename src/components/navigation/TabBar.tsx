@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { RADII, SHADOWS, SPACING } from '../../config';
 import { createThemedStyles, useStartScan } from '../../hooks';
 import type { TabParamList } from '../../navigation';
-import { AppText, Icon, Touchable } from '../common';
+import { AppText, Icon, TAB_ROLE, Touchable } from '../common';
 
 const TAB_ICONS = {
   Home: HouseIcon,
@@ -31,7 +31,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
     const color = isSelected ? 'brand' : 'inkMuted';
     return (
       <Touchable
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={isSelected}
         // Tab labels do not scale; on iOS a long press shows them enlarged instead.
         accessibilityShowsLargeContentViewer
@@ -56,11 +56,13 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
       <View role="tablist" style={styles.tabGroup}>
         {renderTab('Home')}
         {renderTab('Items')}
+        <View style={styles.spacer} />
       </View>
       <Touchable aria-label={t('tabs.Scan')} onPress={startScan} style={styles.scanButton}>
         <Icon source={ScanLineIcon} size={26} color="onAccent" />
       </Touchable>
       <View role="tablist" style={styles.tabGroup}>
+        <View style={styles.spacer} />
         {renderTab('Collections')}
         {renderTab('Settings')}
       </View>
@@ -72,7 +74,7 @@ const useStyles = createThemedStyles(colors => ({
   bar: {
     flexDirection: 'row',
     marginTop: -SCAN_BUTTON_OVERHANG,
-    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.xs,
     pointerEvents: 'box-none',
   },
   background: {
@@ -85,10 +87,12 @@ const useStyles = createThemedStyles(colors => ({
     borderTopColor: colors.divider,
     backgroundColor: colors.panel,
   },
-  // A group grows past its minimum width when its labels need more, which keeps them uncut.
-  tabGroup: { minWidth: '32%', flexDirection: 'row', flexGrow: 1, marginTop: SCAN_BUTTON_OVERHANG },
+  tabGroup: { flex: 1, flexDirection: 'row', marginTop: SCAN_BUTTON_OVERHANG },
+  // Shrinks before the tabs do, so that long labels extend below the Scan button.
+  spacer: { width: SCAN_BUTTON_SIZE / 2, flexShrink: 1 },
   tab: {
-    minWidth: 52,
+    minWidth: 56,
+    maxWidth: '60%',
     flexGrow: 1,
     alignItems: 'center',
     gap: 2,
@@ -98,6 +102,8 @@ const useStyles = createThemedStyles(colors => ({
   indicator: { paddingHorizontal: 12, paddingVertical: 3, borderRadius: RADII.hero },
   selectedIndicator: { backgroundColor: colors.brandSoft },
   scanButton: {
+    zIndex: 1,
+    marginHorizontal: -SCAN_BUTTON_SIZE / 2,
     width: SCAN_BUTTON_SIZE,
     height: SCAN_BUTTON_SIZE,
     alignItems: 'center',

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CameraIcon from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, BrandMark, EmptyState, Screen, Section } from '../../components/common';
+import { EmptyState, Screen, Section, Wordmark } from '../../components/common';
 import { ItemGridCard } from '../../components/items';
 import { SPACING } from '../../config';
 import { selectItems, useAppSelector } from '../../store';
@@ -18,10 +18,7 @@ export const HomeScreen = () => {
 
   const header = (
     <View style={styles.header}>
-      <BrandMark size={28} />
-      <AppText role="heading" variant="title">
-        Tagworth
-      </AppText>
+      <Wordmark role="heading" />
     </View>
   );
 
@@ -52,13 +49,7 @@ export const HomeScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-  },
+  header: { minHeight: 56, justifyContent: 'center', paddingHorizontal: SPACING.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GRID_GAP / 2 },
   cell: { width: '50%', padding: GRID_GAP / 2 },
 });

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Header, Screen } from '../../components/common';
 import { RADII, SPACING } from '../../config';
-import { createThemedStyles } from '../../hooks';
+import { createThemedStyles, useIosAnnouncement } from '../../hooks';
 
 interface ScanLayoutProps {
   title: string;
@@ -21,6 +21,7 @@ export const ScanLayout = ({
   children,
 }: PropsWithChildren<ScanLayoutProps>) => {
   const styles = useStyles();
+  useIosAnnouncement(heading);
 
   return (
     <Screen
