@@ -50,7 +50,7 @@ export const WEIGHT_PRIORS: Record<keyof DecisionWeights, WeightPriors> = {
     ...MATCH_PRIORS,
     isInCatalog: [4, 2],
     typeFit: [0.6, 0.4],
-    categoryFit: [0.6, 0.4],
+    categoryFit: [0.8, 0.15],
     popularity: [0.4, 0.3],
     printedModel: [1.5, 1],
     isInSlogan: [-4, 1],

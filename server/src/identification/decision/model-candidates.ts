@@ -90,6 +90,8 @@ function listTitles(evidence: PhotoEvidence, item: ItemContext): Candidate<Model
   const rivals = headings.filter(heading => !heading.isPersonName);
   const maxLineHeight = Math.max(0, ...rivals.map(heading => heading.lineHeight));
   const totalArea = sumBy(rivals, measureArea);
+  const hasProductCode =
+    evidence.barcode !== null || evidence.lines.some(line => /isbn/i.test(line.text));
   const isCard = item.type.group === 'trading_card';
   return headings.map(heading => {
     const isTopmost = headings.every(
@@ -104,7 +106,7 @@ function listTitles(evidence: PhotoEvidence, item: ItemContext): Candidate<Model
       titleSaliency: Math.max(...heading.lines.map(line => line.saliency)) - 1,
       // The recognizer lacks most kana, so Japanese titles come out incomplete.
       hasHanCharacters: /\p{Script=Han}/u.test(heading.text),
-      isBackCover: Boolean(evidence.barcode ?? evidence.isbn) && item.type.group !== 'periodical',
+      isBackCover: hasProductCode && item.type.group !== 'periodical',
       isGarbled: GARBLED_TEXT_PATTERN.test(heading.text),
       isSentence: heading.text.split(' ').length > 9,
       // A card's name is its first line, however small.

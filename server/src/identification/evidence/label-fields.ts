@@ -11,7 +11,7 @@ export interface PrintedModelNumber {
   line: TextLine;
 }
 
-const NUMBER_WORD = String.raw`(?:\s*(?:number|name|no\b|no(?=\d)|nr|n°|#))`;
+const NUMBER_WORD = String.raw`(?:\s*(?:number|name|n[o0]\b|no(?=\d)|nr|n°|#))`;
 const CAPTION_PATTERNS: [ModelNumberCaption, RegExp][] = [
   [
     'code',

@@ -6,13 +6,19 @@ import { containsCenter, measureOffset } from '../observation/text-box-geometry'
 const MAX_LINE_GAP = 0.7;
 const MAX_WORD_GAP = 0.9;
 const MIN_DIRECTION_COSINE = 0.95;
+/** Makes a clear reading beat a slightly longer but garbled one. */
+const CONFIDENCE_EXPONENT = 4;
 
 /** Keeps the best reading of each line that was detected more than once. */
 export function removeDuplicateLines(lines: TextLine[]): TextLine[] {
-  const scoreLine = (line: TextLine) => line.text.length * line.confidence ** 4;
+  const scoreLine = (line: TextLine) => line.box.width * line.confidence ** CONFIDENCE_EXPONENT;
   const uniqueLines: TextLine[] = [];
   for (const line of lines.toSorted((left, right) => scoreLine(right) - scoreLine(left))) {
-    if (!uniqueLines.some(kept => containsCenter(kept.box, line.box))) {
+    if (
+      !uniqueLines.some(
+        kept => containsCenter(kept.box, line.box) || containsCenter(line.box, kept.box),
+      )
+    ) {
       uniqueLines.push(line);
     }
   }

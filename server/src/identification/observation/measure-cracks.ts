@@ -8,7 +8,7 @@ import { FULL_REGION, sampleGrid } from './image-operations';
 const HANDHELD_CLASS_INDEXES = { cellularTelephone: 487, handHeldComputer: 590, ipod: 605 };
 const SPIDER_WEB_CLASS_INDEX = 815;
 
-const MIN_HANDHELD_PROBABILITY = 0.03;
+const MIN_HANDHELD_PROBABILITY = 0.005;
 /** Cracks are a pixel or two wide, and vanish at the classifier's usual input size. */
 const DETAIL_VIEW = { region: FULL_REGION, side: 704, isMirrored: false };
 /** Excludes twigs and cracked paving in the background. */
