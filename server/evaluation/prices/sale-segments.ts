@@ -37,6 +37,11 @@ export const SALE_SEGMENTS: SaleSegment[] = [
   {
     name: 'General goods (proxy)',
     split: 'source',
-    includesRecord: ({ source }) => source.startsWith('mercari_'),
+    includesRecord: ({ source }) => source.startsWith('mercari_sold'),
+  },
+  {
+    name: 'General goods of one reseller (proxy)',
+    split: 'source',
+    includesRecord: ({ source }) => source.startsWith('mercari_reseller'),
   },
 ];

@@ -1,5 +1,5 @@
 import { type Condition, CONDITIONS } from '@tagworth/contract';
-import { getCatalogLevel, getCatalogLogPrice, getPriceTier } from './catalog-prior';
+import { getCatalogLevel } from './catalog-prior';
 import type { ResolvedItem } from './item-resolver';
 import {
   clampValue,
@@ -19,24 +19,32 @@ const METAL_FACTORS = { base_metal: 1, plated: 1.15, silver: 2.1, gold: 13, plat
 const FACTOR_PER_STORAGE_DOUBLING = 1.08;
 
 const MAX_STORAGE_DOUBLINGS = 4;
-const MIN_CONDITION_STEP = 0.03;
+/** The least that each grade's log price differs from that of the next grade toward `good`. */
+const MIN_CONDITION_STEPS = { new: 0.05, like_new: 0.03, good: 0, fair: 0.08, poor: 0.15 };
 /** Wear and a fault are largely the same loss, so only this share of the smaller one is added. */
 const SMALLER_DEFECT_SHARE = 0.3;
 
 export function getConditionEffect(item: ResolvedItem, condition: Condition): Effect {
   const { category, group } = item.type;
-  const features = [
-    createFeature('condition', 'all', condition),
-    createFeature('categoryCondition', category, condition),
-    createFeature('groupCondition', group, condition),
-    createFeature('condition', getCatalogLevel(item), condition),
-    // Wear takes a smaller share of a costly item's price.
-    createFeature('condition', 'priceTier', condition, getPriceTier(getCatalogLogPrice(item))),
-  ];
-  return {
-    prior: Math.log(CONDITION_FACTORS[condition]),
-    features: condition === 'good' ? [] : features,
-  };
+  const prior = Math.log(CONDITION_FACTORS[condition]);
+  const groupFeature = createFeature('groupCondition', group, condition);
+  switch (condition) {
+    case 'good':
+      return { prior, features: [] };
+    case 'poor':
+      // Few groups have records in poor condition, and a broken phone says nothing about a sofa.
+      return { prior, features: [groupFeature] };
+    default:
+      return {
+        prior,
+        features: [
+          groupFeature,
+          createFeature('categoryCondition', category, condition),
+          createFeature('condition', 'all', condition),
+          createFeature('condition', getCatalogLevel(item), condition),
+        ],
+      };
+  }
 }
 
 /** The effect of the facts that differ from those that the catalog's price presumes. */
@@ -49,6 +57,8 @@ export function getFactEffect(item: ResolvedItem, knownFacts: Partial<PriceFacts
     -MAX_STORAGE_DOUBLINGS,
     MAX_STORAGE_DOUBLINGS,
   );
+  // Plated pieces are often titled "18k gold", so the records understate solid gold.
+  const isMetalFitted = metal !== catalogFacts.metal && metal !== 'gold';
   return {
     prior: Math.log(
       FACTOR_PER_STORAGE_DOUBLING ** storageDoublings *
@@ -59,12 +69,7 @@ export function getFactEffect(item: ResolvedItem, knownFacts: Partial<PriceFacts
     features: [
       createFeature('fact', group, 'storage', storageDoublings),
       createFeature('fact', group, 'locked', Number(carrierLock === 'locked')),
-      createFeature(
-        'fact',
-        group,
-        `${metal}/${catalogFacts.metal}`,
-        Number(metal !== catalogFacts.metal),
-      ),
+      createFeature('fact', group, `${metal}/${catalogFacts.metal}`, Number(isMetalFitted)),
     ].filter(feature => feature.value !== 0),
   };
 }
@@ -81,7 +86,8 @@ function evaluateCondition(
     return 0;
   }
   const innerGrade = CONDITIONS[gradeIndex + stepToGood] ?? 'good';
-  const bound = evaluateCondition(item, innerGrade, coefficients) + stepToGood * MIN_CONDITION_STEP;
+  const bound =
+    evaluateCondition(item, innerGrade, coefficients) + stepToGood * MIN_CONDITION_STEPS[condition];
   const fittedEffect = evaluateEffect(getConditionEffect(item, condition), coefficients);
   return stepToGood > 0 ? Math.max(fittedEffect, bound) : Math.min(fittedEffect, bound);
 }

@@ -10,7 +10,7 @@ import type { ItemIdentity } from '../identification/identification';
 import type { CatalogMentionFinder } from '../market/titles/catalog-mentions';
 import { selectBrandMention } from '../market/titles/select-brand';
 import {
-  areTypesInterchangeable,
+  canModelBeOfType,
   findModelCode,
   getMentionedModelName,
   selectModelMention,
@@ -72,7 +72,7 @@ export class ItemResolver {
         const matchesBrand = namedBrand
           ? model.brand === namedBrand
           : model.flags.includes('implies_brand') && (!hasBrand || start === 0);
-        return matchesBrand && (canOverrideType || areTypesInterchangeable(model.type, namedType));
+        return matchesBrand && (canOverrideType || canModelBeOfType(model, namedType));
       }),
       namedType,
     );

@@ -32,6 +32,7 @@ interface SourcedStatistic {
 
 /** The weight that one source approaches. The broader the subject, the more its mix can mislead. */
 const MAX_SOURCE_WEIGHTS: Record<PriceLevel, number> = { model: 300, brand: 80, type: 60 };
+const MAX_ASKING_SOURCE_WEIGHT = 40;
 const ASKING_PRICE_WEIGHT = 0.3;
 const HALF_LIFE_YEARS = 5;
 // Adjustments to the log price at which a record counts half.
@@ -68,7 +69,9 @@ export class MarketEvidence {
 
     return [...groupBy(entries, entry => entry.source).values()].flatMap(sourceEntries => {
       const recordCount = sum(sourceEntries.map(({ statistic }) => statistic.recordCount));
-      const sourceDiscount = MAX_SOURCE_WEIGHTS[level] / (MAX_SOURCE_WEIGHTS[level] + recordCount);
+      const hasSales = sourceEntries.some(({ statistic }) => statistic.kind === 'sold');
+      const maxWeight = hasSales ? MAX_SOURCE_WEIGHTS[level] : MAX_ASKING_SOURCE_WEIGHT;
+      const sourceDiscount = maxWeight / (maxWeight + recordCount);
       return sourceEntries.map(({ statistic }) => {
         const { value, weight } = this.restateRecord(item, statistic, targetYear);
         return { statistic, value, weight: weight * statistic.recordCount * sourceDiscount };

@@ -23,6 +23,8 @@ export type PooledLevels = [PooledLevel, ...PooledLevel[]];
 
 /** The number of recent sales that weigh as much as the prior. */
 const PRIOR_WEIGHTS: Record<PriceLevel, number> = { model: 6, brand: 6, type: 10 };
+/** A few sales may all be of one end of a product line. */
+const PRODUCT_LINE_PRIOR_WEIGHT = 15;
 /** The catalog prices a brand apart from its models, so they share only part of an error. */
 const MODEL_TO_BRAND_CARRYOVER = 0.5;
 
@@ -33,7 +35,11 @@ export function poolEvidence(
 ): PooledLevels {
   const poolLevel = (level: PriceLevel, priorLogPrice: number): PooledLevel => {
     const evidence = market.listResaleEvidence(item, level, currentYear);
-    const prior = { value: priorLogPrice, weight: PRIOR_WEIGHTS[level] };
+    const isProductLine = item.model?.flags.includes('product_line');
+    const prior = {
+      value: priorLogPrice,
+      weight: isProductLine ? PRODUCT_LINE_PRIOR_WEIGHT : PRIOR_WEIGHTS[level],
+    };
     return {
       level,
       logPrice: getWeightedMean([prior, ...evidence]),

@@ -21,10 +21,13 @@ const TYPICAL_TYPE_PRICE = 20;
 const MAX_WORD_EFFECT = Math.log(10);
 
 export function getWordEffect(item: ResolvedItem, { words, packSize }: ItemDescription): Effect {
-  const { category, group, id: typeId, usedPrice } = item.type;
+  const { category, group, id: typeId, usedPrice, flags } = item.type;
   const scale = isExactProduct(item) ? EXACT_PRODUCT_SCALE : 1;
   const value = scale * Math.min(FULL_VALUE_WORD_COUNT / words.length, 1) ** WORD_DAMPING_EXPONENT;
-  const detail = scale * Math.min(words.length / DETAILED_WORD_COUNT, 1);
+  // A long name for a book or a film is no sign of a carefully described item.
+  const detail = flags.includes('titled')
+    ? 0
+    : scale * Math.min(words.length / DETAILED_WORD_COUNT, 1);
 
   const features: Feature[] = [
     createFeature('detail', 'all', 'all', detail),

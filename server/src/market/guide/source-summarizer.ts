@@ -11,6 +11,7 @@ import {
   type Subject,
 } from './price-guide';
 
+const GUIDE_SOURCE_PREFIX = 'guide_';
 /** Earlier records weigh so little that one period for all of them is enough. */
 const FIRST_HALF_YEAR_PERIOD = '2025-01';
 /** Bounds memory: past this many groups, those with a single record are dropped. */
@@ -47,11 +48,13 @@ export class SourceSummarizer {
     const itemType = item.type.id;
     const logPrice = this.getStandardLogPrice(matched);
 
-    if (modelKey) {
+    // A price guide lists each product once, so its rows do not show which products are typical.
+    const isGuideRow = record.source.startsWith(GUIDE_SOURCE_PREFIX);
+    if (modelKey && !(isGuideRow && item.model?.flags.includes('product_line'))) {
       this.addToGroup({ itemType, brandKey, modelKey }, logPrice, matched);
     }
     // A catalog model has a price of its own, which says little about the brand's other products.
-    if (item.model) {
+    if (item.model || isGuideRow) {
       return;
     }
     if (brandKey) {

@@ -1,3 +1,4 @@
+import { isColor } from '@tagworth/contract';
 import type { CatalogType } from '../../catalog/catalog-entries';
 import type { TypeGroup } from '../../catalog/type-groups';
 import type { CatalogMentions } from './catalog-mentions';
@@ -7,6 +8,7 @@ import { listStorageSizesGb } from './title-facts';
 import {
   ACCESSORY_NOUNS,
   COMPATIBILITY_WORDS,
+  CONDITION_WORDS,
   CONSOLE_PATTERN,
   PART_PATTERN,
 } from './title-vocabulary';
@@ -60,18 +62,37 @@ export function findCompanion(
   }
 
   const text = tokens.join(' ');
+  const caseTypeId = CASE_TYPE_IDS[group];
+  const isByCaseMaker = mentions.brands.some(
+    ({ value: { positionsByType }, start }) =>
+      start < productSpan.start &&
+      positionsByType.has(caseTypeId ?? '') &&
+      !positionsByType.has(productType.id),
+  );
   const isAccessory =
-    isFittedProduct(mentions, productSpan) || hasAccessoryNoun(mentions, productType, productSpan);
-  if (isAccessory || PART_PATTERN.test(text)) {
-    const caseTypeId = /\b(case|cover|sleeve)\b/.test(text) ? CASE_TYPE_IDS[group] : undefined;
+    isByCaseMaker ||
+    isFittedProduct(mentions, productSpan) ||
+    hasAccessoryNoun(mentions, productType, productSpan);
+  const isBareBox = tokens.slice(productSpan.end).join(' ') === 'box';
+  if (isAccessory || isBareBox || PART_PATTERN.test(text)) {
+    const isCase = caseTypeId && (isByCaseMaker || /\b(case|cover|sleeve)\b/.test(text));
     return {
-      typeId: caseTypeId ?? PART_TYPE_IDS[group] ?? `other_${category}`,
+      typeId: isCase ? caseTypeId : (PART_TYPE_IDS[group] ?? `other_${category}`),
       cause: isAccessory ? 'accessory' : 'part',
     };
   }
-  // A game's title names its console last: "Halo 3 Xbox 360".
-  const isGame = group === 'console' && productSpan.start >= 2 && !CONSOLE_PATTERN.test(text);
+  const isGame = group === 'console' && isGameTitle(mentions, productSpan);
   return isGame ? { typeId: 'video_game', cause: null } : null;
+}
+
+/** A game's title names its console last, as in "Halo 3 Xbox 360", or calls itself a game. */
+function isGameTitle({ tokens, brands }: CatalogMentions, consoleSpan: Span): boolean {
+  const nameStart = Math.min(consoleSpan.start, ...brands.map(brand => brand.start));
+  const leadingWords = tokens
+    .slice(0, nameStart)
+    .filter(token => !CONDITION_WORDS.has(token) && !isColor(token));
+  const endsWithGame = tokens.slice(consoleSpan.end, findSubjectEnd(tokens)).includes('game');
+  return (leadingWords.length >= 2 || endsWithGame) && !CONSOLE_PATTERN.test(tokens.join(' '));
 }
 
 export function isCompatibilityTarget({ start }: Span, tokens: readonly string[]): boolean {

@@ -105,7 +105,7 @@ function isMadeBy({ type, headNoun }: NameParts, brands: CatalogBrand[]): boolea
   return (
     getBrandPopularity(type, brands) > 0 &&
     !VAGUE_NOUNS.has(headNoun) &&
-    type.names.en.endsWith(` ${headNoun}`)
+    type.names.en.endsWith(headNoun)
   );
 }
 

@@ -4,26 +4,45 @@ import { findBestScoring } from '../collections';
 import { createNameKey } from '../../catalog/normalize-text';
 import type { CatalogMentions } from './catalog-mentions';
 import { isCompatibilityTarget } from './find-companion';
-import { getSpanLength, type Mention, removeNestedMentions } from './phrase-index';
+import { containsSpan, getSpanLength, type Mention, removeNestedMentions } from './phrase-index';
 import { findSubjectEnd, isGenericType } from './select-type';
 import { MODEL_VARIANT_WORDS } from './title-vocabulary';
 
+/** Enough of a type's name to compare its last noun, even inside a compound word. */
+const NAME_ENDING_LENGTH = 5;
 const MODEL_CODE_PATTERN = /^([a-z]{1,5}\d{2,6}[a-z\d]{0,6}|\d{4,6})$/;
 const NON_MODEL_CODE_PATTERN = /^((18|19|20)\d\d|s925|(w|l|x|sz|size|eu|us|uk)\d\d|.*\d(gb|mm))$/;
 
-/** Whether a seller could call a product of `modelType` by the name of `namedType`. */
-export function areTypesInterchangeable(modelType: CatalogType, namedType: CatalogType): boolean {
+/** Whether a seller could call `model` by the name of `namedType`. */
+export function canModelBeOfType(model: CatalogModel, namedType: CatalogType): boolean {
+  const { type: modelType, brand, flags } = model;
   if (modelType === namedType) {
     return true;
   }
-  if (modelType.category !== namedType.category || namedType.flags.includes('accessory')) {
+  if (namedType.flags.includes('accessory')) {
     return false;
   }
+  const isSameCategory = modelType.category === namedType.category;
+  // An "iPhone 13 speaker" is a part of the phone, not a broader name for it.
+  const isBroaderName = isGenericType(namedType) && namedType.id !== 'speaker';
+  if (isSameCategory && (modelType.category === 'shoes' || isBroaderName)) {
+    return true;
+  }
+  if (brand.positionsByType.has(namedType.id)) {
+    // A product line such as "M18 FUEL" can span the types of its group.
+    return (
+      modelType.group === namedType.group &&
+      (isGenericType(namedType) || !flags.includes('product_line'))
+    );
+  }
+  // A "Yamaha PSR-E373 keyboard" is no computer keyboard, and a "Fenix 7 watch" is a smartwatch.
   return (
-    modelType.group === namedType.group ||
-    modelType.category === 'shoes' ||
-    isGenericType(namedType)
+    modelType.group === namedType.group || getNameEnding(modelType) === getNameEnding(namedType)
   );
+}
+
+function getNameEnding(type: CatalogType): string {
+  return type.names.en.slice(-NAME_ENDING_LENGTH);
 }
 
 /** False when the title sells something else that carries the model's name: "Xbox One controller". */
@@ -34,7 +53,11 @@ export function isModelTheSubject(
   categoryHint: Category | null,
 ): boolean {
   const modelType = modelMention.value.type;
-  if (!typeMention || areTypesInterchangeable(modelType, typeMention.value)) {
+  if (
+    !typeMention ||
+    containsSpan(modelMention, typeMention) ||
+    canModelBeOfType(modelMention.value, typeMention.value)
+  ) {
     return true;
   }
   const subjectEnd = findSubjectEnd(tokens);
@@ -49,7 +72,6 @@ export function isModelTheSubject(
   // A computer's title lists its components, and a watch's its bracelet.
   const isComponent =
     (modelType.group === 'computer' && group === 'computer_part') ||
-    (modelType.group === 'console' && group === 'computer_part') ||
     (modelType.group === 'watch' && group === 'jewelry');
   return typeMention.start >= subjectEnd || contradictsSource || isComponent;
 }

@@ -25,6 +25,7 @@ const BATTERY_PATTERNS: PatternTable<Facts['battery']> = [
 ];
 
 const CONDITION_PATTERNS: PatternTable<Condition> = [
+  ['poor', /\b(cracked|shattered) (screen|glass|back)\b/],
   ['like_new', /\b(like new|nwot|nwob|new without|open box)\b/],
   ['new', /\b(nwt|nib|bnib|bnwt|brand new|new (in|with) (box|tags?)|sealed|deadstock)\b/],
 ];

@@ -1,13 +1,13 @@
 import { type Category, type Condition, MAX_QUANTITY } from '@tagworth/contract';
 import type { Catalog } from '../../catalog/catalog';
 import type { CatalogBrand, CatalogModel, CatalogType } from '../../catalog/catalog-entries';
-import { tokenizeText } from '../../catalog/normalize-text';
 import type { ItemIdentity } from '../../identification/identification';
 import type { CatalogMentionFinder, CatalogMentions } from './catalog-mentions';
-import { findCompanion, isCompatibilityTarget } from './find-companion';
+import { findCompanion } from './find-companion';
 import { findExclusionCause, type TitleExclusionCause } from './find-exclusion-cause';
 import { ImpliedTypeFinder } from './implied-types';
-import { containsSpan, isInsideLongerSpan, type Mention, type Span } from './phrase-index';
+import { getSpanLength, isInsideLongerSpan, type Mention, type Span } from './phrase-index';
+import { filterMentions, listMakerMentions, tokenizeTitle } from './prepare-title';
 import { inferBrandType, selectBrandMention } from './select-brand';
 import {
   findModelCode,
@@ -60,8 +60,7 @@ export class TitleMatcher {
   matchTitle({ title, brand = '', model = '', category = null }: TitleInput): TitleMatch | null {
     const tokens = tokenizeTitle(title, brand);
     const mentions = filterMentions(this.mentionFinder.findMentions(tokens));
-    const subject =
-      this.findNamedSubject(mentions, category) ?? this.inferSubject(mentions, category);
+    const subject = this.findSubject(mentions, category);
     if (!subject) {
       return null;
     }
@@ -85,6 +84,14 @@ export class TitleMatcher {
     };
   }
 
+  private findSubject(mentions: CatalogMentions, category: Category | null): TitleSubject | null {
+    const subject =
+      this.findNamedSubject(mentions, category) ?? this.inferSubject(mentions, category);
+    // A bookseller's title names only the work, whose nouns are not what is for sale.
+    const namesOnlyWork = category === 'books_media' && subject?.type.category !== category;
+    return namesOnlyWork ? { type: this.catalog.getType('other_books_media') } : subject;
+  }
+
   /** Finds the item by a model's name or a type's. */
   private findNamedSubject(
     mentions: CatalogMentions,
@@ -101,7 +108,7 @@ export class TitleMatcher {
     }
 
     const brandMentions = listMakerMentions(mentions);
-    const typeMention = namedType ?? this.selectImpliedType(mentions, category);
+    const typeMention = this.refineTypeMention(namedType, mentions, category);
     if (!typeMention) {
       return null;
     }
@@ -117,18 +124,31 @@ export class TitleMatcher {
     return this.applyCompanion(mentions, { type, brand }, typeMention);
   }
 
-  private selectImpliedType(
+  /** Falls back on an implied type, or lets the brand decide what a noun means: "Garmin watch". */
+  private refineTypeMention(
+    namedType: Mention<CatalogType> | undefined,
     mentions: CatalogMentions,
     category: Category | null,
   ): Mention<CatalogType> | undefined {
     const brands = listMakerMentions(mentions).map(mention => mention.value);
+    const isMadeByBrand = ({ value: type }: Mention<CatalogType>) =>
+      brands.some(brand => brand.positionsByType.has(type.id));
+    if (
+      namedType &&
+      (getSpanLength(namedType) > 1 || brands.length === 0 || isMadeByBrand(namedType))
+    ) {
+      return namedType;
+    }
+
+    const longerNames = [...mentions.brands, ...mentions.nonTypePhrases];
     const types = this.impliedTypeFinder
       .findMentions(mentions.tokens, brands)
-      .filter(
-        mention => !isInsideLongerSpan(mention, [...mentions.brands, ...mentions.nonTypePhrases]),
-      )
+      .filter(mention => !isInsideLongerSpan(mention, longerNames))
       .filter(mention => category === null || mention.value.category === category);
-    return selectTypeMention({ ...mentions, types }, category);
+    return namedType
+      ? (types.find(mention => mention.start === namedType.start && isMadeByBrand(mention)) ??
+          namedType)
+      : selectTypeMention({ ...mentions, types }, category);
   }
 
   private applyCompanion(
@@ -154,7 +174,9 @@ export class TitleMatcher {
     const wordingType = this.catalog.findType(parseTypeId(mentions.tokens.join(' ')) ?? '');
     const brandType =
       brand && inferBrandType(this.catalog, brand, category ?? wordingType?.category ?? null);
-    const type = brandType ?? wordingType;
+    // A fashion brand makes every garment, so the generic type is the safest guess.
+    const type =
+      brandType?.category === 'clothing' && wordingType ? wordingType : (brandType ?? wordingType);
     if (!type) {
       return null;
     }
@@ -164,35 +186,4 @@ export class TitleMatcher {
       exclusionCause: type.category === category ? null : 'type_unclear',
     };
   }
-}
-
-/** Puts the source's brand column first, where sellers write a brand, unless the title has it. */
-function tokenizeTitle(title: string, brand: string): string[] {
-  const titleTokens = tokenizeText(title.replaceAll(' + ', ' with '));
-  const brandTokens = tokenizeText(brand);
-  const hasBrand = brandTokens.every(token => titleTokens.includes(token));
-  return hasBrand ? titleTokens : [...brandTokens, ...titleTokens];
-}
-
-/** Removes models without their brand, and names that are only part of a longer name. */
-function filterMentions(mentions: CatalogMentions): CatalogMentions {
-  const { types, brands } = mentions;
-  const models = mentions.models.filter(
-    ({ value: model }) =>
-      model.flags.includes('implies_brand') || brands.some(brand => brand.value === model.brand),
-  );
-  const names = [...brands, ...models];
-  return {
-    ...mentions,
-    types: types.filter(mention => !isInsideLongerSpan(mention, names)),
-    brands: brands.filter(
-      mention => !(mention.value.isCommonWord && types.some(type => containsSpan(type, mention))),
-    ),
-    models,
-  };
-}
-
-/** A "case for Samsung" is not made by Samsung. */
-function listMakerMentions({ brands, tokens }: CatalogMentions): Mention<CatalogBrand>[] {
-  return brands.filter(mention => !isCompatibilityTarget(mention, tokens));
 }

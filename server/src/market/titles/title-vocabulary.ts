@@ -42,7 +42,7 @@ export const MODEL_TOKEN_REPLACEMENTS: ReadonlyMap<string, string> = new Map(
 export const ACCESSORY_NOUNS = createWordSet(`
   accessory accessorie adapter attachment band battery batterie beater bezel blade bracket cable case
   charger clasp cover decal dock door filter gasket holder knob lcd lid manual mount part protector
-  skin sleeve slipcover stand sticker strap coque custodia funda hulle
+  skin sleeve slipcover stand sticker strap tempered coque custodia funda hulle
 `);
 
 export const STOP_WORDS = createWordSet(
@@ -61,6 +61,7 @@ export const METAL_WORD_PATTERN =
 
 /** Phrases that contain a type's name but describe another item: "marble top", "3 ring binder". */
 export const NON_TYPE_PHRASES = [
+  'bare tool',
   'boot cut',
   'coat of arms',
   'box spring',
@@ -86,6 +87,7 @@ export const NON_TYPE_PHRASES = [
   'tie dye',
   'tie front',
   'tilt top',
+  'tool only',
   'top handle',
   'top sider',
   'wood top',
