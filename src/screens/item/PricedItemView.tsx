@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ScanLineIcon from 'lucide-react-native/icons/scan-line';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ButtonRow, Screen } from '../../components/common';
 import { ConfidenceGauge, LostValuationNotice, PriceSummary } from '../../components/valuation';
 import { SPACING } from '../../config';
@@ -30,6 +30,9 @@ import { type ItemTabName, ItemTabs } from './ItemTabs';
 import { PriceBasisSection } from './PriceBasisSection';
 import { PriceQuestionsSection } from './PriceQuestionsSection';
 
+/** In a narrower window, the icon would make the footer's buttons stack. */
+const MIN_WIDTH_FOR_FOOTER_ICON = 360;
+
 export const PricedItemView = ({ item }: { item: PricedItem }) => {
   const { t } = useTranslation('item');
   const navigation = useNavigation();
@@ -38,6 +41,7 @@ export const PricedItemView = ({ item }: { item: PricedItem }) => {
   const showRepriceSnackbar = useRepriceSnackbar();
   const getErrorMessage = useErrorMessage();
   const isOnline = useAppSelector(selectIsOnline);
+  const isNarrowWindow = useWindowDimensions().width < MIN_WIDTH_FOR_FOOTER_ICON;
   const scrollRef = useRef<ScrollView>(null);
   const [activeTab, setActiveTab] = useState<ItemTabName>('details');
   const { mutate, error, isPending } = useReprice(item.id);
@@ -70,7 +74,12 @@ export const PricedItemView = ({ item }: { item: PricedItem }) => {
       {getApiErrorCode(error) === 'not_found' && <LostValuationNotice itemId={item.id} />}
       <ButtonRow
         buttons={[
-          { label: t('scanNext'), icon: ScanLineIcon, variant: 'secondary', onPress: scanNextItem },
+          {
+            label: t('scanNext'),
+            icon: isNarrowWindow ? undefined : ScanLineIcon,
+            variant: 'secondary',
+            onPress: scanNextItem,
+          },
           {
             label: t('writeListing'),
             onPress: writeListing,
