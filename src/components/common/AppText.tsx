@@ -25,6 +25,8 @@ export const AppText = ({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // iOS otherwise wraps Korean in the middle of a word.
+      lineBreakStrategyIOS="hangul-word"
       {...textProps}
       style={[
         styles[variant],

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactNode, type Ref, use } from 'react';
+import { type PropsWithChildren, type ReactNode, type Ref, use, useEffect, useState } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -12,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../config';
 import { createThemedStyles, useTheme } from '../../hooks';
+import { FooterHeightContext } from './SnackbarProvider';
 import { StatusBanners } from './StatusBanners';
 
 interface ScreenProps {
@@ -49,6 +50,15 @@ export const Screen = ({
     paddingBottom: isAboveTabBar ? 0 : insets.bottom,
   };
 
+  const reportFooterHeight = use(FooterHeightContext);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  useEffect(() => {
+    if (isFocused) {
+      reportFooterHeight?.(footerHeight);
+    }
+  }, [isFocused, footerHeight, reportFooterHeight]);
+
   return (
     <View style={[styles.fill, safeAreaStyle]}>
       {isFocused && <StatusBar barStyle={isLightBackground ? 'dark-content' : 'light-content'} />}
@@ -67,7 +77,14 @@ export const Screen = ({
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
-        {!!footer && <View style={styles.footer}>{footer}</View>}
+        {!!footer && (
+          <View
+            onLayout={event => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
+            style={styles.footer}
+          >
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

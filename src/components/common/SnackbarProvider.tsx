@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useEffect, useState } from 'react';
+import { createContext, type PropsWithChildren, useEffect, useState } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import Animated, { FadeInDown, FadeOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,13 +9,18 @@ import { Touchable } from './Touchable';
 
 const SHORT_DURATION_MS = 4_000;
 const LONG_DURATION_MS = 7_000;
-/** Clears the tab bar's raised button and a screen's footer. */
-const BOTTOM_OFFSET = 96;
+/** Clears the tab bar's raised button. */
+const MIN_BOTTOM_OFFSET = 96;
+
+/** Receives the height of the focused screen's footer, which the snackbar stays above. */
+export const FooterHeightContext = createContext<((height: number) => void) | null>(null);
 
 export const SnackbarProvider = ({ children }: PropsWithChildren) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [snackbar, setSnackbar] = useState<SnackbarOptions | null>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomOffset = Math.max(MIN_BOTTOM_OFFSET, footerHeight + SPACING.sm);
 
   useEffect(() => {
     if (!snackbar) {
@@ -35,7 +40,7 @@ export const SnackbarProvider = ({ children }: PropsWithChildren) => {
 
   return (
     <SnackbarContext value={setSnackbar}>
-      {children}
+      <FooterHeightContext value={setFooterHeight}>{children}</FooterHeightContext>
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
         {snackbar && (
           <Animated.View
@@ -46,7 +51,7 @@ export const SnackbarProvider = ({ children }: PropsWithChildren) => {
               styles.snackbar,
               styles[snackbar.tone ?? 'info'],
               !snackbar.action && styles.nonInteractive,
-              { marginBottom: insets.bottom + BOTTOM_OFFSET },
+              { marginBottom: insets.bottom + bottomOffset },
             ]}
           >
             <AppText variant="label" color="onFill" style={styles.message}>
