@@ -12,14 +12,15 @@ type WordSuffixes = string[];
 
 /** Ranks entries by how well one of their names completes the typed text. */
 export class SuggestionIndex<Entry> {
-  private readonly indexedEntries: { entry: Entry; names: WordSuffixes[] }[];
+  private readonly indexedEntries: { entry: Entry; names: WordSuffixes[]; joinedKeys: string }[];
 
   /** `getNames` returns the primary name first. */
   constructor(entries: readonly Entry[], getNames: (entry: Entry) => string[]) {
-    this.indexedEntries = entries.map(entry => ({
-      entry,
-      names: getNames(entry).map(createWordSuffixes),
-    }));
+    this.indexedEntries = entries.map(entry => {
+      const names = getNames(entry).map(createWordSuffixes);
+      // One substring test on `joinedKeys` rules out most entries before they are scored.
+      return { entry, names, joinedKeys: names.map(([nameKey]) => nameKey).join(' ') };
+    });
   }
 
   findEntries(
@@ -28,7 +29,7 @@ export class SuggestionIndex<Entry> {
     isEligible: (entry: Entry) => boolean = () => true,
   ): Entry[] {
     return this.indexedEntries
-      .filter(({ entry }) => isEligible(entry))
+      .filter(({ entry, joinedKeys }) => joinedKeys.includes(queryKey) && isEligible(entry))
       .map(({ entry, names }) => ({ entry, score: scoreNames(names, queryKey) + getBoost(entry) }))
       .filter(({ score }) => score > MATCH_SCORES.none)
       .sort((first, second) => second.score - first.score)
