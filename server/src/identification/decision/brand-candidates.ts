@@ -14,6 +14,7 @@ import { describeMatch, measureTypeFit } from './describe-match';
 /** A line with a catalog name of this reliability is not proposed as an unknown brand too. */
 const KNOWN_NAME_RELIABILITY = 0.5;
 const AVERAGE_POPULARITY = 3;
+const SURE_TITLE_PROBABILITY = 0.9;
 /** An unknown name cannot be spell-checked, so it must be read clearly. */
 const MIN_UNKNOWN_NAME_CONFIDENCE = 0.9;
 /** On these goods a lone word is the maker's logo. On a T-shirt or a poster it is decoration. */
@@ -26,21 +27,28 @@ export function listBrandCandidates(
 ): Candidate<string>[] {
   const modelsByBrand = groupBy(evidence.models, model => model.value.brand);
   const brands = new Set([...evidence.brands.map(name => name.value), ...modelsByBrand.keys()]);
-  const catalogCandidates = [...brands].map(brand => {
-    const brandName = evidence.brands.find(name => name.value === brand);
-    const modelName = findMaxBy(modelsByBrand.get(brand) ?? [], name => name.reliability);
-    const features = brandName
-      ? {
-          ...describeMatch(brandName, evidence.lines),
-          ...describeBrandFit(brand, types),
-          printedModel: modelName?.reliability ?? 0,
-        }
-      : {
-          ...describeMatch(modelName!, evidence.lines),
-          ...describeImplyingModel(modelName!, types),
-        };
-    return { value: brand.name, features };
-  });
+  // A title's words are no brands: "Quantum Theory" is not made by Theory.
+  const isTitleWord = (brand: CatalogBrand) =>
+    sumBy(types, ({ value, probability }) =>
+      hasTitle(value.type) && !brand.positionsByType.has(value.type.id) ? probability : 0,
+    ) >= SURE_TITLE_PROBABILITY;
+  const catalogCandidates = [...brands]
+    .filter(brand => !isTitleWord(brand))
+    .map(brand => {
+      const brandName = evidence.brands.find(name => name.value === brand);
+      const modelName = findMaxBy(modelsByBrand.get(brand) ?? [], name => name.reliability);
+      const features = brandName
+        ? {
+            ...describeMatch(brandName, evidence.lines),
+            ...describeBrandFit(brand, types),
+            printedModel: modelName?.reliability ?? 0,
+          }
+        : {
+            ...describeMatch(modelName!, evidence.lines),
+            ...describeImplyingModel(modelName!, types),
+          };
+      return { value: brand.name, features };
+    });
   return [...catalogCandidates, ...listUnknownBrands(evidence, types[0]!.value.type)];
 }
 

@@ -78,6 +78,11 @@ describe('brand', () => {
     expect(identifyObservation('studio_couch', { textLines }).brand).toBe('');
   });
 
+  it('does not offer a word of a title as a brand', () => {
+    const { brand, alternatives } = identifyWithText('book_jacket', 'Theory', 'A novel');
+    expect([brand, ...alternatives.map(alternative => alternative.brand)]).not.toContain('Theory');
+  });
+
   it('offers the leading brands of a type when none is legible', () => {
     const { alternatives } = identifyObservation('running_shoe');
     expect(alternatives).toContainEqual(expect.objectContaining({ brand: 'Nike' }));

@@ -24,6 +24,8 @@ const TEXT_FEATURE_NAMES = [
 /** No labelled close-ups exist to calibrate a higher probability on. */
 const MAX_TYPE_PROBABILITY = 0.95;
 const SURE_BRAND_PROBABILITY = 0.85;
+/** A close-up adds no other facts, so a color or an author that the seller removed stays removed. */
+const LABEL_FACT_KEYS = ['size', 'isbn', 'barcode'];
 
 /** Updates `previous` with the text of a close-up. What the seller typed or confirmed is kept. */
 export function refineIdentification(
@@ -66,11 +68,10 @@ export function refineIdentification(
     ...listTypeAlternatives(item, models.accepted?.value),
     ...listNameAlternatives(refined, brands.rejected, models.rejected),
   ]);
-  // The color of a label is not the item's.
-  refined.facts = {
-    ...collectFacts({ ...evidence, color: null }, type, refined.model),
-    ...previous.facts,
-  };
+  const labelFacts = Object.entries(collectFacts(evidence, type, refined.model)).filter(([key]) =>
+    LABEL_FACT_KEYS.includes(key),
+  );
+  refined.facts = { ...Object.fromEntries(labelFacts), ...previous.facts };
   return { status: 'identified', identification: refined };
 }
 
