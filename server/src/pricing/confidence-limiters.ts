@@ -1,6 +1,6 @@
 import type { Basis, ConfidenceLimiter, PriceQuestion } from '@tagworth/contract';
 import type { Identification } from '../identification/identification';
-import { hasHiddenValue, hasRecentRecords } from './confidence';
+import { hasHiddenValue, hasRecentSales } from './confidence';
 import type { ResolvedItem } from './item-resolver';
 
 export interface LimiterInput {
@@ -27,7 +27,7 @@ export function listConfidenceLimiters({
 }: LimiterInput): ConfidenceLimiter[] {
   const priceLoss = 1 - priceProbability;
   const isTitled = item.type.flags.includes('titled');
-  const isRecent = hasRecentRecords(basis, currentYear);
+  const isRecent = hasRecentSales(basis, currentYear);
   const lacksModel = !item.modelKey || item.model?.flags.includes('product_line');
   const hasAssumedFacts = questions.some(({ key, isAssumed }) => isAssumed && key !== 'quantity');
 

@@ -33,6 +33,10 @@ export function hasRecentRecords(
   return lastMonth !== null && currentYear - convertMonthToYear(lastMonth) < RECENT_YEARS;
 }
 
+export function hasRecentSales(basis: Basis, currentYear: number): boolean {
+  return basis.kind === 'sales' && hasRecentRecords(basis, currentYear);
+}
+
 /** True for a type whose value a photo cannot show, unless records of its model settle it. */
 export function hasHiddenValue(item: ResolvedItem, basis: Basis): boolean {
   const hasModelEvidence = basis.level === 'model' && basis.kind !== 'estimate';
@@ -48,7 +52,7 @@ export function scoreConfidence(
 ): number {
   const maxScore = Math.min(
     MAX_CONFIDENCE,
-    hasRecentRecords(basis, currentYear) ? Infinity : HIGH_CONFIDENCE_THRESHOLD - 1,
+    hasRecentSales(basis, currentYear) ? Infinity : HIGH_CONFIDENCE_THRESHOLD - 1,
     hasHiddenValue(item, basis) ? MEDIUM_CONFIDENCE_THRESHOLD - 1 : Infinity,
   );
   return clampValue(Math.round(100 * probability), 1, maxScore);

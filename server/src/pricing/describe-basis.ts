@@ -47,7 +47,9 @@ export function describeBasis(item: ResolvedItem, levels: readonly PooledLevel[]
     count,
     firstMonth: months.at(0) ?? null,
     lastMonth: months.at(-1) ?? null,
-    marketplaces: rankByRecordCount(statistics, 'marketplace').map(({ value }) => value),
+    marketplaces: rankByRecordCount(statistics, 'marketplace')
+      .map(({ value }) => value)
+      .filter(Boolean),
     market: mainMarket?.value ?? null,
   };
 }

@@ -49,10 +49,14 @@ export function getAgeEffect(
   };
 }
 
+export function isNorthAmerican({ market }: PriceStatistic): boolean {
+  return market === 'US' || market === 'CA';
+}
+
 /** Log price of the statistic's marketplace and kind, relative to a sale on eBay in North America. */
 export function getMarketplaceEffect(item: ResolvedItem, statistic: PriceStatistic): Effect {
   const { kind, marketplace, market, brandKey } = statistic;
-  if (kind === 'sold' && marketplace === 'eBay' && (market === 'US' || market === 'CA')) {
+  if (kind === 'sold' && marketplace === 'eBay' && isNorthAmerican(statistic)) {
     return NO_EFFECT;
   }
   const level = brandKey ? getCatalogLevel(item) : 'type';

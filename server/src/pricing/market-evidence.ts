@@ -18,7 +18,12 @@ import {
   sumWeights,
   type WeightedValue,
 } from './linear-model';
-import { getAgeEffect, getMarketplaceEffect, getTypicalYearlyLogChange } from './market-effects';
+import {
+  getAgeEffect,
+  getMarketplaceEffect,
+  getTypicalYearlyLogChange,
+  isNorthAmerican,
+} from './market-effects';
 
 /** A statistic restated as a current log price on eBay. `weight` counts equivalent recent sales. */
 export interface Evidence extends WeightedValue {
@@ -34,6 +39,7 @@ interface SourcedStatistic {
 const MAX_SOURCE_WEIGHTS: Record<PriceLevel, number> = { model: 300, brand: 80, type: 60 };
 const MAX_ASKING_SOURCE_WEIGHT = 40;
 const ASKING_PRICE_WEIGHT = 0.3;
+const OTHER_MARKET_WEIGHT = 0.5;
 const HALF_LIFE_YEARS = 5;
 // Adjustments to the log price at which a record counts half.
 const HALF_WEIGHT_MARKETPLACE_EFFECT = 0.4;
@@ -136,9 +142,10 @@ export class MarketEvidence {
       (marketplaceEffect / HALF_WEIGHT_MARKETPLACE_EFFECT) ** 2 +
       ((ageYears * getTypicalYearlyLogChange(item)) / HALF_WEIGHT_AGE_EFFECT) ** 2;
     const kindWeight = statistic.kind === 'sold' ? 1 : ASKING_PRICE_WEIGHT;
+    const marketWeight = isNorthAmerican(statistic) ? 1 : OTHER_MARKET_WEIGHT;
     return {
       value: statistic.logPrice - marketplaceEffect + ageEffect,
-      weight: (kindWeight * 0.5 ** (ageYears / HALF_LIFE_YEARS)) / adjustmentPenalty,
+      weight: (kindWeight * marketWeight * 0.5 ** (ageYears / HALF_LIFE_YEARS)) / adjustmentPenalty,
     };
   }
 }

@@ -39,7 +39,8 @@ export function predictPrice(
   const levels = poolEvidence(item, market, currentYear);
   const [{ logPrice, evidence }] = levels;
   const catalogFacts = getCatalogFacts(item);
-  const usualStorageGb = findBestScoring(evidence, ({ weight }) => weight)?.statistic.storageGb;
+  const sales = evidence.filter(({ statistic }) => statistic.kind === 'sold');
+  const usualStorageGb = findBestScoring(sales, ({ weight }) => weight)?.statistic.storageGb;
   const facts = {
     ...catalogFacts,
     storageGb: usualStorageGb ?? catalogFacts.storageGb,
