@@ -21,7 +21,6 @@ export const QuotaNotice = ({ hasSavedPhoto }: QuotaNoticeProps) => {
 
   return (
     <>
-      {' '}
       <Notice
         tone="neutral"
         icon={CalendarIcon}
