@@ -11,8 +11,9 @@ export const ratesSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(recordsLoaded, (state, { payload }) => payload.records.rates?.[0] ?? state)
+      // A replayed scan carries the table of its first response, which can be older.
       .addCase(itemValued, (state, { payload: { valuation } }) =>
-        state?.date === valuation.ratesDate
+        state && state.date >= valuation.ratesDate
           ? state
           : { date: valuation.ratesDate, rates: valuation.rates },
       ),
