@@ -1,9 +1,10 @@
-/** Folds case, accents and character width. */
+/** Folds case, accents, character width and the Turkish dotless i, whose uppercase is "I". */
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036F]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/ı/g, 'i');
 }
 
 /** The returned predicate is true for a text that contains every word of `query`. */
