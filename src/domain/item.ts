@@ -43,6 +43,11 @@ export function getPhotoName(itemId: string): string {
   return `${itemId}.jpg`;
 }
 
+/** A close-up is stored only during its upload, but remains if the app is terminated meanwhile. */
+export function getCloseUpPhotoName(itemId: string): string {
+  return `${itemId}-close-up.jpg`;
+}
+
 export function createDraft(): SavedItem {
   const id = createSortableUuid();
   return {

@@ -1,4 +1,11 @@
-import { createDraft, createInitialProfile, getPhotoName, type SavedItem } from '../domain';
+import {
+  createDraft,
+  createInitialProfile,
+  getCloseUpPhotoName,
+  getPhotoName,
+  type SavedItem,
+} from '../domain';
+import type { PhotoStore } from '../types/device';
 import { allDataDeleted, itemDeleted } from './actions';
 import { itemAdded, selectItemById, selectItems } from './itemsSlice';
 import { saveChanges } from './persistence/persistenceMiddleware';
@@ -16,6 +23,11 @@ export function saveDraft(sourceUri: string): AppThunk<Promise<SavedItem>> {
   };
 }
 
+async function deleteItemPhotos(photoStore: PhotoStore, itemId: string): Promise<void> {
+  await photoStore.deletePhoto(getPhotoName(itemId));
+  await photoStore.deletePhoto(getCloseUpPhotoName(itemId));
+}
+
 /** Deletes an item or a draft with its photo, and queues the deletion of its scan on the server. */
 export function deleteItem(itemId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { device }) => {
@@ -26,7 +38,7 @@ export function deleteItem(itemId: string): AppThunk<Promise<void>> {
     dispatch(itemDeleted(item));
     // A record that is still stored reappears on the next launch, and then needs its photo.
     if (await dispatch(saveChanges())) {
-      await device.photoStore.deletePhoto(item.photoName);
+      await deleteItemPhotos(device.photoStore, itemId);
     }
   };
 }
@@ -55,7 +67,7 @@ export function deleteAllData(): AppThunk<Promise<void>> {
     await Promise.all([
       dispatch(saveChanges()),
       device.fileCache.deleteAllFiles(),
-      ...[...itemIds].map(itemId => device.photoStore.deletePhoto(getPhotoName(itemId))),
+      ...[...itemIds].map(itemId => deleteItemPhotos(device.photoStore, itemId)),
     ]);
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createRandomUuid } from 'uuid';
 import { Header, Screen } from '../../components/common';
 import { LostValuationNotice } from '../../components/valuation';
+import { getCloseUpPhotoName } from '../../domain';
 import { useRepriceSnackbar, useServices } from '../../hooks';
 import type { RootScreenProps } from '../../navigation';
 import { getApiErrorCode } from '../../services';
@@ -30,7 +31,7 @@ export const CloseUpScreen = ({ navigation, route }: RootScreenProps<'CloseUp'>)
 
   const closeUpRequest = useMutation({
     async mutationFn({ valuationId, sourceUri, idempotencyKey }: CloseUp) {
-      const photoName = `close-up-${idempotencyKey}.jpg`;
+      const photoName = getCloseUpPhotoName(itemId);
       await device.photoStore.savePhoto(sourceUri, photoName);
       return uploadPhoto({ photoName, idempotencyKey }, (upload, options) =>
         api.addCloseUp(valuationId, upload, options),

@@ -6,6 +6,7 @@ import {
 } from '../../../test/app/createTestServices';
 import { RANKINGS } from '../../../test/stand-in-backend/responses';
 import { createRuntime } from '../../bootstrap/createRuntime';
+import { getCloseUpPhotoName } from '../../domain';
 import {
   collectionCreated,
   collectionDeleted,
@@ -190,6 +191,15 @@ describe('deleteAllData', () => {
     await store.dispatch(saveDraft('file:///photo.jpg'));
 
     await store.dispatch(deleteAllData());
+
+    expect(services.device.storedPhotos.size).toBe(0);
+  });
+
+  test('removes a close-up whose upload was interrupted', async () => {
+    const [item] = await storeItems(1);
+    services.device.storedPhotos.set(getCloseUpPhotoName(item.id), 'file:///label.jpg');
+
+    await (await startStore()).dispatch(deleteAllData());
 
     expect(services.device.storedPhotos.size).toBe(0);
   });
