@@ -1,8 +1,20 @@
-import { render, screen } from '@testing-library/react-native';
-import App from '../../App';
-import { createPricedItem, createTestServices, pressControl, startRuntime } from '../../test/app';
+import { screen } from '@testing-library/react-native';
+import {
+  createPricedItem,
+  createTestServices,
+  launchApp,
+  pressControl,
+  startRuntime,
+} from '../../test/app';
 import { createStandInBackend } from '../../test/stand-in-backend';
-import { itemAdded, profileUpdated, saveChanges, selectItems, selectProfile } from '../store';
+import {
+  INSTALLATION_KEY,
+  itemAdded,
+  profileUpdated,
+  saveChanges,
+  selectItems,
+  selectProfile,
+} from '../store';
 import type { AppServices } from '../types/services';
 
 test('keeps the device ID across restarts', async () => {
@@ -13,6 +25,37 @@ test('keeps the device ID across restarts', async () => {
   await startRuntime(services);
 
   expect(services.getCaller().deviceId).toBe(deviceId);
+});
+
+describe('the notice of a replaced device ID', () => {
+  const NOTICE_TEXT = /Tagworth ID was damaged/;
+
+  async function renderWithCorruptDeviceId() {
+    const services = createTestServices();
+    services.device.storedValues.set(INSTALLATION_KEY, '{"version":1,"da');
+    await launchApp(services);
+  }
+
+  test('is shown when the stored ID is corrupt', async () => {
+    await renderWithCorruptDeviceId();
+
+    expect(screen.getByText(NOTICE_TEXT)).toBeOnTheScreen();
+  });
+
+  test('can be dismissed', async () => {
+    await renderWithCorruptDeviceId();
+
+    await pressControl('Dismiss');
+
+    expect(screen.queryByText(NOTICE_TEXT)).toBeNull();
+  });
+
+  test('is not shown on first launch', async () => {
+    await launchApp(createTestServices());
+    await screen.findByText('Get started');
+
+    expect(screen.queryByText(NOTICE_TEXT)).toBeNull();
+  });
 });
 
 test('presets the language and the currency from the device', async () => {
@@ -46,7 +89,7 @@ test('starts with the stored profile when a failed read is retried', async () =>
   await store.dispatch(saveChanges());
   services.device.storage.getMany.mockRejectedValueOnce(new Error('I/O error'));
 
-  render(<App services={services} />);
+  await launchApp(services);
   await pressControl('Try again');
 
   expect(await screen.findByText('Scan your first item')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { v4 as createRandomUuid } from 'uuid';
 import {
+  deviceIdReplaced,
   type AppStore,
   createAppStore,
   INSTALLATION_KEY,
@@ -35,24 +36,27 @@ export interface Runtime {
 async function saveInstallation(
   recordStorage: RecordStorage,
   installation: Installation,
-): Promise<Installation> {
+): Promise<void> {
   recordStorage.queueWrite(INSTALLATION_KEY, installation);
   await recordStorage.flushWrites();
-  return installation;
 }
 
-/** Creates the device ID on first launch. */
+/** Creates the device ID on first launch, and replaces one that is unreadable. */
 async function loadInstallation(
   recordStorage: RecordStorage,
   defaultBackendId: string,
-): Promise<Installation> {
-  const { records } = await recordStorage.readRecords([
+): Promise<Installation & { isDeviceIdReplaced: boolean }> {
+  const { records, unreadableCount } = await recordStorage.readRecords([
     { key: INSTALLATION_KEY, table: 'installation' },
   ]);
-  return (
-    records.installation?.[0] ??
-    saveInstallation(recordStorage, { deviceId: createRandomUuid(), backendId: defaultBackendId })
-  );
+  const storedInstallation = records.installation?.[0];
+  if (storedInstallation) {
+    return { ...storedInstallation, isDeviceIdReplaced: false };
+  }
+
+  const installation = { deviceId: createRandomUuid(), backendId: defaultBackendId };
+  await saveInstallation(recordStorage, installation);
+  return { ...installation, isDeviceIdReplaced: unreadableCount > 0 };
 }
 
 /** Rejects when the device's storage fails. */
@@ -62,11 +66,17 @@ export async function createRuntime(
 ): Promise<Runtime> {
   const { backends, device } = services;
   const recordStorage = new RecordStorage(device.storage);
-  const { deviceId, backendId } = await loadInstallation(recordStorage, backends[0].id);
+  const { deviceId, backendId, isDeviceIdReplaced } = await loadInstallation(
+    recordStorage,
+    backends[0].id,
+  );
   const backend = backends.find(({ id }) => id === backendId) ?? backends[0];
 
   const store = createAppStore({ backendId: backend.id, device, recordStorage });
   const deferredAddresses = await store.dispatch(loadInitialRecords());
+  if (isDeviceIdReplaced) {
+    store.dispatch(deviceIdReplaced());
+  }
   const client = backend.createClient(() => ({
     deviceId,
     isPro: selectIsPro(store.getState()),

@@ -3,13 +3,24 @@ import { allDataDeleted, recordsLoaded } from './actions';
 
 export const storageSlice = createSlice({
   name: 'storage',
-  initialState: { isLoadComplete: false, unreadableCount: 0, hasSaveFailed: false },
+  initialState: {
+    isLoadComplete: false,
+    unreadableCount: 0,
+    hasSaveFailed: false,
+    isDeviceIdReplaced: false,
+  },
   reducers: {
     saveStatusChanged(state, { payload }: PayloadAction<{ hasSaveFailed: boolean }>) {
       state.hasSaveFailed = payload.hasSaveFailed;
     },
     unreadableRecordsAcknowledged(state) {
       state.unreadableCount = 0;
+    },
+    deviceIdReplaced(state) {
+      state.isDeviceIdReplaced = true;
+    },
+    deviceIdReplacementAcknowledged(state) {
+      state.isDeviceIdReplaced = false;
     },
   },
   extraReducers: builder =>
@@ -27,9 +38,19 @@ export const storageSlice = createSlice({
     selectIsLoadComplete: state => state.isLoadComplete,
     selectUnreadableCount: state => state.unreadableCount,
     selectHasSaveFailed: state => state.hasSaveFailed,
+    selectIsDeviceIdReplaced: state => state.isDeviceIdReplaced,
   },
 });
 
-export const { saveStatusChanged, unreadableRecordsAcknowledged } = storageSlice.actions;
-export const { selectIsLoadComplete, selectUnreadableCount, selectHasSaveFailed } =
-  storageSlice.selectors;
+export const {
+  saveStatusChanged,
+  unreadableRecordsAcknowledged,
+  deviceIdReplaced,
+  deviceIdReplacementAcknowledged,
+} = storageSlice.actions;
+export const {
+  selectIsLoadComplete,
+  selectUnreadableCount,
+  selectHasSaveFailed,
+  selectIsDeviceIdReplaced,
+} = storageSlice.selectors;

@@ -12,16 +12,20 @@ import { startRuntime } from './createTestServices';
 /** The tab navigator updates its state from a timer after each transition. */
 const TAB_TRANSITION_MS = 60;
 
+/** Renders the app on the current content of the device's storage. */
+export async function launchApp(services: AppServices) {
+  render(<App services={services} />);
+  // Start-up and the first sync are promise chains, which settle before the next macrotask.
+  await act(() => delay(0));
+  await act(() => delay(TAB_TRANSITION_MS));
+}
+
 /** Stores an onboarded profile and the result of `actions`, then launches the app on that storage. */
 export async function renderApp(services: AppServices, actions: UnknownAction[] = []) {
   const { store } = await startRuntime(services);
   [profileUpdated({ isOnboarded: true }), ...actions].forEach(action => store.dispatch(action));
   await store.dispatch(saveChanges());
-
-  render(<App services={services} />);
-  // Start-up and the first sync are promise chains, which settle before the next macrotask.
-  await act(() => delay(0));
-  await act(() => delay(TAB_TRANSITION_MS));
+  await launchApp(services);
 }
 
 /** Launches the app with `item` stored, and opens its Item screen. */

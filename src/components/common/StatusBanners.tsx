@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../config';
 import {
+  deviceIdReplacementAcknowledged,
   saveChanges,
   selectConnectivity,
   selectHasSaveFailed,
+  selectIsDeviceIdReplaced,
   selectUnreadableCount,
   unreadableRecordsAcknowledged,
   useAppDispatch,
@@ -21,6 +23,7 @@ export const StatusBanners = () => {
   const connectivity = useAppSelector(selectConnectivity);
   const hasSaveFailed = useAppSelector(selectHasSaveFailed);
   const unreadableCount = useAppSelector(selectUnreadableCount);
+  const isDeviceIdReplaced = useAppSelector(selectIsDeviceIdReplaced);
 
   return (
     <>
@@ -50,6 +53,18 @@ export const StatusBanners = () => {
           action={{
             label: t('actions.dismiss'),
             onPress: () => dispatch(unreadableRecordsAcknowledged()),
+          }}
+          style={styles.banner}
+        />
+      )}
+      {isDeviceIdReplaced && (
+        <Notice
+          tone="low"
+          icon={TriangleAlertIcon}
+          message={t('storage.deviceIdReplaced')}
+          action={{
+            label: t('actions.dismiss'),
+            onPress: () => dispatch(deviceIdReplacementAcknowledged()),
           }}
           style={styles.banner}
         />
