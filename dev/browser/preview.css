@@ -1,17 +1,21 @@
 @font-face {
-  font-family: Figtree-Regular;
+  font-family: Figtree;
+  font-weight: 400;
   src: url('../../src/assets/fonts/Figtree-Regular.ttf');
 }
 @font-face {
-  font-family: Figtree-Medium;
+  font-family: Figtree;
+  font-weight: 500;
   src: url('../../src/assets/fonts/Figtree-Medium.ttf');
 }
 @font-face {
-  font-family: Figtree-SemiBold;
+  font-family: Figtree;
+  font-weight: 600;
   src: url('../../src/assets/fonts/Figtree-SemiBold.ttf');
 }
 @font-face {
-  font-family: Figtree-Bold;
+  font-family: Figtree;
+  font-weight: 700;
   src: url('../../src/assets/fonts/Figtree-Bold.ttf');
 }
 

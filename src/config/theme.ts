@@ -81,16 +81,19 @@ export const SHADOWS = {
   raised: '0 4px 8px rgba(0, 0, 0, 0.25)',
 } as const;
 
-// Each weight is its own family: Android selects a bundled font by file name only.
+// One family with numeric weights, so that the system font for scripts that Figtree lacks
+// (Japanese, Korean, Chinese) gets the weight too. Android registers it in MainApplication.kt.
+const FONT_FAMILY = 'Figtree';
+
 export const TYPOGRAPHY = {
-  display: { fontFamily: 'Figtree-Bold', fontSize: 32, lineHeight: 40 },
-  title: { fontFamily: 'Figtree-Bold', fontSize: 24, lineHeight: 32 },
-  heading: { fontFamily: 'Figtree-Bold', fontSize: 20, lineHeight: 28 },
-  bodyStrong: { fontFamily: 'Figtree-SemiBold', fontSize: 16, lineHeight: 24 },
-  body: { fontFamily: 'Figtree-Regular', fontSize: 16, lineHeight: 24 },
-  label: { fontFamily: 'Figtree-SemiBold', fontSize: 14, lineHeight: 20 },
-  bodySmall: { fontFamily: 'Figtree-Regular', fontSize: 14, lineHeight: 20 },
-  captionStrong: { fontFamily: 'Figtree-SemiBold', fontSize: 12, lineHeight: 16 },
-  caption: { fontFamily: 'Figtree-Medium', fontSize: 12, lineHeight: 16 },
+  display: { fontFamily: FONT_FAMILY, fontWeight: '700', fontSize: 32, lineHeight: 40 },
+  title: { fontFamily: FONT_FAMILY, fontWeight: '700', fontSize: 24, lineHeight: 32 },
+  heading: { fontFamily: FONT_FAMILY, fontWeight: '700', fontSize: 20, lineHeight: 28 },
+  bodyStrong: { fontFamily: FONT_FAMILY, fontWeight: '600', fontSize: 16, lineHeight: 24 },
+  body: { fontFamily: FONT_FAMILY, fontWeight: '400', fontSize: 16, lineHeight: 24 },
+  label: { fontFamily: FONT_FAMILY, fontWeight: '600', fontSize: 14, lineHeight: 20 },
+  bodySmall: { fontFamily: FONT_FAMILY, fontWeight: '400', fontSize: 14, lineHeight: 20 },
+  captionStrong: { fontFamily: FONT_FAMILY, fontWeight: '600', fontSize: 12, lineHeight: 16 },
+  caption: { fontFamily: FONT_FAMILY, fontWeight: '500', fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TYPOGRAPHY;

@@ -127,5 +127,5 @@ export const ListingFields = ({ listing, isReadOnly, onCopy }: ListingFieldsProp
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
   shortInput: { minHeight: CONTROL_HEIGHT },
-  title: { fontFamily: TYPOGRAPHY.bodyStrong.fontFamily },
+  title: { fontWeight: TYPOGRAPHY.bodyStrong.fontWeight },
 });
