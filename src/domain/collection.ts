@@ -4,7 +4,7 @@ import type { SavedItem } from './item';
 import { type Conversion, sumAmounts } from './money';
 import { convertSale } from './sale';
 
-export const MAX_COLLECTION_NAME_LENGTH = 40;
+const MAX_COLLECTION_NAME_LENGTH = 40;
 
 export const collectionNameSchema = createTextSchema(MAX_COLLECTION_NAME_LENGTH).min(1);
 
@@ -15,7 +15,7 @@ export const collectionSchema = z.object({
 });
 export type Collection = z.infer<typeof collectionSchema>;
 
-export interface ItemTotals {
+interface ItemTotals {
   itemCount: number;
   /** The sum of the unsold items' resale midpoints. */
   totalValue: number;

@@ -12,7 +12,7 @@ export const goalSchema = moneySchema.extend({
 export type Goal = z.infer<typeof goalSchema>;
 export type GoalInput = Omit<Goal, 'setAt'>;
 
-export interface GoalProgress {
+interface GoalProgress {
   /** In the goal's currency. */
   earnedAmount: number;
   /** An integer from 0 to 100; 100 only when the goal is reached. */

@@ -1,5 +1,6 @@
 export * from './collection';
 export * from './dates';
+export * from './filterItems';
 export * from './goal';
 export * from './identity';
 export * from './item';

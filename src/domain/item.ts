@@ -12,7 +12,7 @@ import { saleSchema } from './sale';
 import { getServerPath } from './serverPath';
 
 /** The app stores one rate table for all items. */
-export const savedValuationSchema = valuationSchema
+const savedValuationSchema = valuationSchema
   .omit({ rates: true, ratesDate: true, remotePhotoUrl: true })
   .extend({ remotePhotoPath: z.string() });
 export type SavedValuation = z.infer<typeof savedValuationSchema>;

@@ -1,9 +1,9 @@
 import { type Currency, formatMoney, getFractionDigits, MAX_AMOUNT } from '@tagworth/contract';
 
-export type AmountError =
+type AmountError =
   'empty' | 'invalid' | 'otherCurrency' | 'ambiguous' | 'notPositive' | 'tooPrecise' | 'tooLarge';
 
-export type ParsedAmount = { amount: number } | { error: AmountError };
+type ParsedAmount = { amount: number } | { error: AmountError };
 
 /** Unit names that people type and `Intl.NumberFormat` does not print. */
 const TYPED_UNITS: Partial<Record<Currency, string>> = {

@@ -5,7 +5,6 @@ import { goalSchema } from './goal';
 import { getDeviceLanguage } from './locale';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
-export type Appearance = (typeof APPEARANCES)[number];
 
 export const profileSchema = sellerProfileSchema.extend({
   language: languageSchema,

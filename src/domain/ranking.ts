@@ -7,4 +7,3 @@ export const savedRankingSchema = rankingsSchema.extend({
   id: z.string(),
   itemId: z.string(),
 });
-export type SavedRanking = z.infer<typeof savedRankingSchema>;

@@ -4,11 +4,13 @@ import type { Conversion } from '../domain';
 import { selectDisplayConversion, selectPreferredCurrency, useAppSelector } from '../store';
 import { useLocale } from './useLocale';
 
-export interface MoneyFormatter extends Conversion {
+interface MoneyFormatter extends Conversion {
   /** True when the preferred currency has no rate. Amounts are then in USD, labeled with the code. */
   isUsdFallback: boolean;
   /** Formats `amount` without converting it. `currency` defaults to the display currency. */
   formatAmount(amount: number, currency?: Currency): string;
+  /** Formats both bounds with the same number of decimals, without converting them. */
+  formatRange(low: number, high: number, currency: Currency): string;
   /** Converts `usdAmount` to the display currency and formats it. */
   formatUsd(usdAmount: number): string;
   formatResaleRange(usdPrices: Pick<Prices, 'resaleLow' | 'resaleHigh'>): string;
@@ -23,6 +25,10 @@ export function useMoney(): MoneyFormatter {
     const currencyDisplay = isUsdFallback ? 'code' : 'symbol';
     const formatAmount = (amount: number, amountCurrency = currency, omitZeroFraction = true) =>
       formatMoney(amount, amountCurrency, locale, { omitZeroFraction, currencyDisplay });
+    const formatRange = (low: number, high: number, rangeCurrency: Currency) => {
+      const areIntegers = Number.isInteger(low) && Number.isInteger(high);
+      return [low, high].map(bound => formatAmount(bound, rangeCurrency, areIntegers)).join(' – ');
+    };
     const convertUsd = (usdAmount: number) => convertFromUsd(usdAmount, rate, currency);
 
     return {
@@ -30,12 +36,10 @@ export function useMoney(): MoneyFormatter {
       rate,
       isUsdFallback,
       formatAmount,
+      formatRange,
       formatUsd: usdAmount => formatAmount(convertUsd(usdAmount)),
-      formatResaleRange({ resaleLow, resaleHigh }) {
-        const bounds = [resaleLow, resaleHigh].map(convertUsd);
-        const areIntegers = bounds.every(Number.isInteger);
-        return bounds.map(bound => formatAmount(bound, currency, areIntegers)).join(' – ');
-      },
+      formatResaleRange: ({ resaleLow, resaleHigh }) =>
+        formatRange(convertUsd(resaleLow), convertUsd(resaleHigh), currency),
     };
   }, [currency, rate, isUsdFallback, locale]);
 }

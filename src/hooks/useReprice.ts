@@ -8,7 +8,7 @@ import { useServices } from './useServices';
 /** Omitted fields keep the item's current values. `facts` replaces all of the item's facts. */
 export type ItemChanges = Partial<Omit<RepriceRequest, 'valuationId'>>;
 
-export type RepriceMutation = UseMutationResult<Valuation, Error, ItemChanges>;
+type RepriceMutation = UseMutationResult<Valuation, Error, ItemChanges>;
 
 /** Re-prices an item at no scan and stores the result. A failure leaves the item unchanged. */
 export function useReprice(itemId: string): RepriceMutation {

@@ -11,7 +11,7 @@ export type TabParamList = {
 };
 
 /** With `itemId`, Scan values that item's stored photo instead of opening the camera. */
-export type ScanParams = { itemId?: string };
+type ScanParams = { itemId?: string };
 
 export type RootStackParamList = {
   Onboarding: undefined;

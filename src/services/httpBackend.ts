@@ -44,28 +44,32 @@ function resolveUrl(baseUrl: string, path: string): string {
 }
 
 function createHttpClient(baseUrl: string, getCaller: () => Caller): ApiClient {
-  const send = createHttpTransport(baseUrl, getCaller);
+  const sendRequest = createHttpTransport(baseUrl, getCaller);
   return {
     createValuation: (photo, options) =>
-      send(createUploadConfig('/valuations', photo, options), valuationSchema),
-    createDemoValuation: () => send({ method: 'POST', url: '/valuations/demo' }, valuationSchema),
+      sendRequest(createUploadConfig('/valuations', photo, options), valuationSchema),
+    createDemoValuation: () =>
+      sendRequest({ method: 'POST', url: '/valuations/demo' }, valuationSchema),
     addCloseUp: (valuationId, photo, options) =>
-      send(
+      sendRequest(
         createUploadConfig(`/valuations/${valuationId}/photos`, photo, options),
         valuationSchema,
       ),
     repriceValuation: data =>
-      send({ method: 'POST', url: '/valuations/reprice', data }, valuationSchema),
-    deleteScan: id => send({ method: 'DELETE', url: `/valuations/${id}` }, ignoredBodySchema),
-    createListing: data => send({ method: 'POST', url: '/listings', data }, listingSchema),
-    rankMarketplaces: data => send({ method: 'POST', url: '/rankings', data }, rankingsSchema),
-    createReport: data => send({ method: 'POST', url: '/reports', data }, reportSchema),
+      sendRequest({ method: 'POST', url: '/valuations/reprice', data }, valuationSchema),
+    deleteScan: id =>
+      sendRequest({ method: 'DELETE', url: `/valuations/${id}` }, ignoredBodySchema),
+    createListing: data => sendRequest({ method: 'POST', url: '/listings', data }, listingSchema),
+    rankMarketplaces: data =>
+      sendRequest({ method: 'POST', url: '/rankings', data }, rankingsSchema),
+    createReport: data => sendRequest({ method: 'POST', url: '/reports', data }, reportSchema),
     deleteDeviceData: () =>
-      send({ method: 'DELETE', url: '/devices/me/reports' }, ignoredBodySchema),
-    getQuota: () => send({ url: '/devices/me/quota' }, quotaSchema),
-    getRates: () => send({ url: '/rates' }, rateTableSchema),
-    searchCatalog: params => send({ url: '/catalog', params }, catalogSuggestionsSchema),
-    checkHealth: () => send({ url: '/health', timeout: HEALTH_TIMEOUT_MS }, ignoredBodySchema),
+      sendRequest({ method: 'DELETE', url: '/devices/me/reports' }, ignoredBodySchema),
+    getQuota: () => sendRequest({ url: '/devices/me/quota' }, quotaSchema),
+    getRates: () => sendRequest({ url: '/rates' }, rateTableSchema),
+    searchCatalog: params => sendRequest({ url: '/catalog', params }, catalogSuggestionsSchema),
+    checkHealth: () =>
+      sendRequest({ url: '/health', timeout: HEALTH_TIMEOUT_MS }, ignoredBodySchema),
     resolveUrl: path => resolveUrl(baseUrl, path),
   };
 }

@@ -9,7 +9,7 @@ export const REQUEST_TIMEOUT_MS = 30_000;
 /** Statuses that a reverse proxy returns while the server behind it is down. */
 const GATEWAY_STATUSES = [502, 503, 504];
 
-export type SendRequest = <Body>(
+type SendRequest = <Body>(
   config: AxiosRequestConfig,
   responseSchema: z.ZodType<Body>,
 ) => Promise<Body>;

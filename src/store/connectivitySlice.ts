@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** `unreachable`: the device has a network connection, but the server does not respond. */
-export type Connectivity = 'online' | 'offline' | 'unreachable';
+type Connectivity = 'online' | 'offline' | 'unreachable';
 
 export const connectivitySlice = createSlice({
   name: 'connectivity',

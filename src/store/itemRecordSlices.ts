@@ -57,8 +57,7 @@ function createItemRecordSlice<Name extends string, Entity extends ItemRecord>(
 
 export const listingsSlice = createItemRecordSlice('listings', records => records.listings);
 export const { saved: listingSaved, deleted: listingDeleted } = listingsSlice.actions;
-export const { selectById: selectListingById, selectByItemId: selectItemListings } =
-  listingsSlice.selectors;
+export const { selectByItemId: selectItemListings } = listingsSlice.selectors;
 
 export const rankingsSlice = createItemRecordSlice('rankings', records => records.rankings);
 export const { saved: rankingSaved } = rankingsSlice.actions;

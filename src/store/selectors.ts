@@ -45,12 +45,6 @@ export const selectCollectionTotals = createSelector(
   getItemTotals,
 );
 
-/** In the display currency. */
-export const selectItemTotals = createSelector(
-  [selectItems, selectDisplayConversion],
-  getItemTotals,
-);
-
 export const selectGoalProgress = createSelector(
   [selectGoal, selectItems, selectRateTable],
   (goal, items, rateTable) => {

@@ -1,4 +1,4 @@
-import type { ComponentType, PropsWithChildren, Ref } from 'react';
+import type { ComponentType, Ref } from 'react';
 import type { StyleProp, View, ViewStyle } from 'react-native';
 
 export interface KeyValueStorage {
@@ -30,7 +30,7 @@ export interface CameraViewProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export type PickPhotoResult =
+type PickPhotoResult =
   { status: 'picked'; uri: string } | { status: 'canceled' } | { status: 'denied' };
 
 export interface PhotoLibrary {
@@ -100,11 +100,11 @@ export interface PdfViewProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export type GradientProps = PropsWithChildren<{
+/** The gradient fills its parent. */
+export interface GradientProps {
   /** From the top left corner to the bottom right one. */
   colors: [string, string];
-  style?: StyleProp<ViewStyle>;
-}>;
+}
 
 /**
  * Dates are calendar dates (`yyyy-MM-dd`) with no time zone. Mounting the picker opens it:

@@ -86,5 +86,3 @@ export function createFakeDevice(locale: Partial<DeviceLocale> = {}) {
     Gradient: View,
   };
 }
-
-export type FakeDevice = ReturnType<typeof createFakeDevice>;

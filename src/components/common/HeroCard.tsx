@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { RADII, SPACING } from '../../config';
 import { createThemedStyles, useServices, useTheme } from '../../hooks';
 
@@ -11,7 +11,7 @@ export const HeroCard = ({ children }: PropsWithChildren) => {
 
   return (
     <View style={styles.card}>
-      <Gradient colors={[colors.hero, colors.heroEnd]} style={StyleSheet.absoluteFill} />
+      <Gradient colors={[colors.hero, colors.heroEnd]} />
       {children}
     </View>
   );

@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../config';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'disabled'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'disabled'> {
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;

@@ -3,10 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from './ConfirmDialog';
 
-/**
- * Asks before the screen is left while `hasChanges` is true. To leave after a save, navigate from
- * an effect, so that the guard has rendered with `hasChanges` false.
- */
+/** Asks before the screen is left while `hasChanges` is true. After a save, use `useCloseAfterSave`. */
 export const UnsavedChangesGuard = ({ hasChanges }: { hasChanges: boolean }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();

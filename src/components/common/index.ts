@@ -13,6 +13,7 @@ export * from './Divider';
 export * from './EmptyState';
 export * from './ErrorState';
 export * from './FormField';
+export * from './growingInputProps';
 export * from './Header';
 export * from './HeroCard';
 export * from './Icon';

@@ -2,7 +2,7 @@ import type { Prices, Valuation } from '@tagworth/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../config';
-import { useMoney } from '../../hooks';
+import { useMoney, useResaleRangeLabel } from '../../hooks';
 import { AppText, HeroCard } from '../common';
 import { PriceBar, PriceMarker } from './PriceBar';
 
@@ -19,23 +19,18 @@ interface PriceSummaryProps {
 export const PriceSummary = ({ valuation }: PriceSummaryProps) => {
   const { t } = useTranslation(['common', 'item']);
   const { formatResaleRange, formatUsd } = useMoney();
-  const { cautions, quantity } = valuation;
+  const rangeLabel = useResaleRangeLabel(valuation);
   const rangeText = formatResaleRange(valuation);
   const { width, fontScale } = useWindowDimensions();
   const fitsDisplayVariant =
     rangeText.length * DISPLAY_CHARACTER_WIDTH * fontScale <= width - HORIZONTAL_INSET;
-  const rangeLabels = [
-    t('prices.resaleRange'),
-    quantity > 1 && t('item:prices.forAll', { quantity }),
-    cautions.includes('often_faked') && t('item.ifGenuine'),
-  ];
 
   return (
     <View style={styles.container}>
       <HeroCard>
         <View accessible>
           <AppText variant="label" color="onHero">
-            {rangeLabels.filter(Boolean).join(' · ')}
+            {rangeLabel}
           </AppText>
           <AppText
             testID="resale-range"

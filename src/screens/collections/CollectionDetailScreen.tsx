@@ -13,6 +13,7 @@ import {
 } from '../../components/common';
 import { ItemList } from '../../components/items';
 import { SPACING } from '../../config';
+import { filterItems } from '../../domain';
 import type { RootScreenProps } from '../../navigation';
 import {
   selectCollectionById,
@@ -21,7 +22,6 @@ import {
   selectLanguage,
   useAppSelector,
 } from '../../store';
-import { filterItems } from '../items/filterItems';
 import { AddItemsSheet } from './AddItemsSheet';
 import { CollectionActions } from './CollectionActions';
 import { CollectionSummary } from './CollectionSummary';

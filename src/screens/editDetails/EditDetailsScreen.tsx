@@ -1,21 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet } from 'react-native';
-import {
-  Button,
-  FormField,
-  Header,
-  Notice,
-  Screen,
-  UnsavedChangesGuard,
-} from '../../components/common';
-import { LostValuationNotice } from '../../components/valuation';
+import { Button, FormField, Header, Screen, UnsavedChangesGuard } from '../../components/common';
+import { ValuationErrorNotice } from '../../components/valuation';
 import { SPACING } from '../../config';
 import type { IdentityField, PricedItem } from '../../domain';
-import { useErrorMessage, useReprice, useRepriceSnackbar } from '../../hooks';
+import { useCloseAfterSave, useReprice, useRepriceSnackbar } from '../../hooks';
 import type { RootScreenProps } from '../../navigation';
-import { getApiErrorCode } from '../../services';
 import { selectIsOnline, selectPricedItemById, useAppSelector } from '../../store';
 import { ConditionField } from './ConditionField';
 import { IdentityFields } from './IdentityFields';
@@ -28,34 +19,30 @@ interface DetailsEditorProps {
 
 const DetailsEditor = ({ item, focusedField }: DetailsEditorProps) => {
   const { t } = useTranslation(['editDetails', 'common']);
-  const navigation = useNavigation();
-  const getErrorMessage = useErrorMessage();
+  const { isSaved, closeScreen } = useCloseAfterSave();
   const showRepriceSnackbar = useRepriceSnackbar();
   const isOnline = useAppSelector(selectIsOnline);
   const scrollRef = useRef<ScrollView>(null);
   const form = useDetailsForm(item.valuation);
-  const { mutate, error, isPending, isSuccess } = useReprice(item.id);
-  const isValuationLost = getApiErrorCode(error) === 'not_found';
-
-  useEffect(() => {
-    if (isSuccess) {
-      navigation.goBack();
-    }
-  }, [isSuccess, navigation]);
+  const { mutate, error, isPending } = useReprice(item.id);
 
   const saveDetails = form.handleSubmit(({ itemType, brand, model, condition, quantity }) => {
     // An unchanged type is omitted, which lets the server derive the type of a known model.
     const changedType = itemType === item.valuation.itemType ? undefined : itemType;
     mutate(
       { itemType: changedType, brand, model, condition, quantity, isConfirmed: true },
-      { onSuccess: showRepriceSnackbar },
+      {
+        onSuccess(valuation) {
+          showRepriceSnackbar(valuation);
+          closeScreen();
+        },
+      },
     );
   });
 
   const footer = (
     <>
-      {isValuationLost && <LostValuationNotice itemId={item.id} />}
-      {error && !isValuationLost && <Notice tone="low" message={getErrorMessage(error)} />}
+      <ValuationErrorNotice itemId={item.id} error={error} />
       <Button
         label={t('save')}
         isLoading={isPending}
@@ -82,7 +69,7 @@ const DetailsEditor = ({ item, focusedField }: DetailsEditorProps) => {
         inputMode="numeric"
         selectTextOnFocus
       />
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isSuccess} />
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isSaved} />
     </Screen>
   );
 };

@@ -1,74 +1,13 @@
-import XIcon from 'lucide-react-native/icons/x';
 import { type RefObject, useState } from 'react';
-import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
-import { IconButton, TextField } from '../../components/common';
 import { SPACING } from '../../config';
 import { IDENTITY_FIELDS, type IdentityField } from '../../domain';
 import { selectLanguage, useAppSelector } from '../../store';
+import { IdentityInput } from './IdentityInput';
 import { type Suggestion, Suggestions } from './Suggestions';
 import type { DetailsForm } from './useDetailsForm';
 
-const INPUT_NAMES = { itemType: 'typeName', brand: 'brand', model: 'model' } as const;
 const NEXT_FIELDS = { itemType: 'brand', brand: 'model', model: null } as const;
-
-interface IdentityInputProps {
-  form: DetailsForm;
-  field: IdentityField;
-  isActive: boolean;
-  onFocus(): void;
-  onSubmit(): void;
-}
-
-const IdentityInput = ({ form, field, isActive, onFocus, onSubmit }: IdentityInputProps) => {
-  const { t } = useTranslation(['editDetails', 'common']);
-  const { field: input, fieldState } = useController({
-    control: form.control,
-    name: INPUT_NAMES[field],
-  });
-
-  const changeText = (text: string) => {
-    if (field === 'itemType') {
-      form.setValue('itemType', '');
-    }
-    input.onChange(text);
-  };
-
-  const clearText = () => {
-    changeText('');
-    form.setFocus(input.name);
-  };
-
-  return (
-    <TextField
-      ref={input.ref}
-      label={t(`common:details.${field}`)}
-      placeholder={t(`placeholders.${field}`)}
-      value={input.value}
-      error={fieldState.error?.message}
-      autoFocus={isActive}
-      autoCapitalize={field === 'itemType' ? 'sentences' : 'words'}
-      autoCorrect={false}
-      selectTextOnFocus={field === 'itemType'}
-      enterKeyHint={NEXT_FIELDS[field] ? 'next' : 'done'}
-      submitBehavior="submit"
-      onChangeText={changeText}
-      onFocus={onFocus}
-      onSubmitEditing={onSubmit}
-      trailing={
-        input.value !== '' && (
-          <IconButton
-            icon={XIcon}
-            label={t(`clear.${field}`)}
-            color="inkMuted"
-            onPress={clearText}
-          />
-        )
-      }
-    />
-  );
-};
 
 interface IdentityFieldsProps {
   form: DetailsForm;
@@ -120,6 +59,7 @@ export const IdentityFields = ({ form, initialField, scrollRef }: IdentityFields
         form={form}
         field={field}
         isActive={field === activeField}
+        isLast={NEXT_FIELDS[field] === null}
         onFocus={() => setActiveField(field)}
         onSubmit={() => focusNextField(field)}
       />

@@ -14,10 +14,9 @@ import {
 } from '../../components/common';
 import { ItemList } from '../../components/items';
 import { SPACING } from '../../config';
-import { formatDate } from '../../domain';
+import { filterItems, formatDate, STATUS_FILTERS, type StatusFilter } from '../../domain';
 import { useLocale, useStartScan } from '../../hooks';
 import { selectIsLoadComplete, selectItems, selectLanguage, useAppSelector } from '../../store';
-import { filterItems, STATUS_FILTERS, type StatusFilter } from './filterItems';
 
 export const ItemsScreen = () => {
   const { t } = useTranslation(['items', 'common']);

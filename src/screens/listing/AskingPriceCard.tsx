@@ -14,8 +14,7 @@ import {
   type PricedItem,
   type SavedListing,
 } from '../../domain';
-import { useLocale, useMoney } from '../../hooks';
-import { useCopyText } from '../share/useCopyText';
+import { useCopyText, useLocale, useMoney } from '../../hooks';
 import { AskingPriceDialog } from './AskingPriceDialog';
 
 interface AskingPriceCardProps {

@@ -5,11 +5,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, ButtonRow, Card } from '../../components/common';
+import { ValuationErrorNotice } from '../../components/valuation';
 import { SPACING } from '../../config';
 import type { PricedItem } from '../../domain';
 import { useReprice, useRepriceSnackbar } from '../../hooks';
 import { selectIsOnline, useAppSelector } from '../../store';
-import { ValuationErrorNotice } from './ValuationErrorNotice';
 
 const CHECKED_FIELDS = ['brand', 'model', 'condition'] as const;
 

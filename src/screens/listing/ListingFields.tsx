@@ -9,13 +9,12 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TextField } from '../../components/common';
+import { GROWING_INPUT_PROPS, TextField } from '../../components/common';
 import { CONTROL_HEIGHT, SPACING, TYPOGRAPHY } from '../../config';
 import type { SavedListing } from '../../domain';
 import { listingSaved, useAppDispatch } from '../../store';
 import { findOverlongTag, type ListingField, parseTags, sanitizeListingText } from './editedText';
 import { FieldToolbar } from './FieldToolbar';
-import { GROWING_INPUT_PROPS } from './growingInputProps';
 
 interface ListingFieldsProps {
   listing: SavedListing;

@@ -1,4 +1,4 @@
-import { createPricedItem } from '../../../test/app';
+import { createPricedItem } from '../../../test/app/createTestServices';
 import { LISTING } from '../../../test/stand-in-backend/responses';
 import {
   createListingRequest,

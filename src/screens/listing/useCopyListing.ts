@@ -6,8 +6,7 @@ import {
 } from '@tagworth/contract';
 import { useTranslation } from 'react-i18next';
 import type { SavedListing } from '../../domain';
-import { useSnackbar } from '../../hooks';
-import { useCopyText } from '../share/useCopyText';
+import { useCopyText, useSnackbar } from '../../hooks';
 import { isFieldOverLimit, type ListingField, sanitizeListingText } from './editedText';
 import { isListingOutdated, type ListingSource } from './listingInputs';
 

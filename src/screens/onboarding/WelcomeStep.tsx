@@ -4,7 +4,7 @@ import FileTextIcon from 'lucide-react-native/icons/file-text';
 import StoreIcon from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, BrandMark, Button, Icon, Screen } from '../../components/common';
+import { AppText, Button, Icon, Screen, Wordmark } from '../../components/common';
 import { SPACING } from '../../config';
 import { useOnboardingNavigation } from './steps';
 import { WelcomeIllustration } from './WelcomeIllustration';
@@ -26,10 +26,7 @@ export const WelcomeStep = () => {
     <Screen background="heroEnd" isScrollable={false}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.logo}>
-          <BrandMark size={24} />
-          <AppText variant="heading" color="onHero">
-            Tagworth
-          </AppText>
+          <Wordmark variant="heading" color="onHero" />
         </View>
         <WelcomeIllustration />
         <View style={styles.introduction}>
@@ -63,13 +60,7 @@ export const WelcomeStep = () => {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  logo: {
-    minHeight: 56,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-  },
+  logo: { minHeight: 56, alignItems: 'center', justifyContent: 'center' },
   introduction: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.md },
   feature: { flexDirection: 'row', gap: 12 },
   featureText: { flex: 1 },

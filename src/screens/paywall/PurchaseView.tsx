@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Button, LoadingState, Notice } from '../../components/common';
 import { OptionCard } from '../../components/options';
 import { SPACING } from '../../config';
+import { useRestorePurchases } from '../../hooks';
 import type { Billing, Plan } from '../../types/billing';
 import { PaywallHero } from './PaywallHero';
 import { PaywallLayout } from './PaywallLayout';
 import { QuotaNotice } from './QuotaNotice';
 import { usePurchase } from './usePurchase';
-import { useRestorePurchases } from './useRestorePurchases';
 
 interface PurchaseViewProps {
   billing: Billing;

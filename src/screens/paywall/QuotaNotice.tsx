@@ -3,10 +3,9 @@ import CalendarIcon from 'lucide-react-native/icons/calendar';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/common';
-import { formatDate } from '../../domain';
+import { formatDate, getQuotaResetTime } from '../../domain';
 import { useLocale } from '../../hooks';
 import { selectQuota, selectScansLeft, useAppSelector } from '../../store';
-import { getQuotaResetTime } from './getQuotaResetTime';
 
 interface QuotaNoticeProps {
   /** True when the paywall interrupted the valuation of a stored photo. */

@@ -10,11 +10,11 @@ export const EarlierReports = ({ reports }: { reports: SavedReport[] }) => {
   const { t } = useTranslation('report');
   const navigation = useNavigation();
   const locale = useLocale();
-  const { formatAmount } = useMoney();
+  const { formatRange } = useMoney();
 
   const describeReport = ({ issuedAt, currency, snapshot }: SavedReport) => {
     const { resaleLow, resaleHigh } = snapshot.prices;
-    const range = `${formatAmount(resaleLow, currency)} – ${formatAmount(resaleHigh, currency)}`;
+    const range = formatRange(resaleLow, resaleHigh, currency);
     return `${snapshot.itemName}\n${range} · ${formatDate(issuedAt, locale)}`;
   };
 

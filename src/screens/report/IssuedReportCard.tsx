@@ -9,10 +9,8 @@ import QRCode from 'react-native-qrcode-svg';
 import { AppText, Badge, Button, ButtonRow, Card } from '../../components/common';
 import { PALETTES, RADII, SPACING } from '../../config';
 import { formatDate, type SavedReport } from '../../domain';
-import { useLocale, useServices } from '../../hooks';
+import { useCopyText, useLocale, useServices, useShareFile } from '../../hooks';
 import { selectIsOnline, useAppSelector } from '../../store';
-import { useCopyText } from '../share/useCopyText';
-import { useShareFile } from '../share/useShareFile';
 import { usePdfDownload } from './usePdfDownload';
 
 const QR_CODE_SIZE = 148;

@@ -2,11 +2,11 @@ import FileCheckIcon from 'lucide-react-native/icons/file-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, Divider } from '../../components/common';
+import { ValuationErrorNotice } from '../../components/valuation';
 import { SPACING } from '../../config';
 import type { PricedItem } from '../../domain';
 import { useItemName, useMoney } from '../../hooks';
 import { selectIsOnline, useAppSelector } from '../../store';
-import { ValuationErrorNotice } from '../listing/ValuationErrorNotice';
 import { ReportSummary } from './ReportSummary';
 import { useCreateReport } from './useCreateReport';
 

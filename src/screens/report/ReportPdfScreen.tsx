@@ -4,11 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Header, LoadingState, Screen } from '../../components/common';
 import type { SavedReport } from '../../domain';
-import { createThemedStyles, useServices } from '../../hooks';
+import { createThemedStyles, useServices, useShareFile } from '../../hooks';
 import type { RootScreenProps } from '../../navigation';
 import { selectReportById, useAppSelector } from '../../store';
 import type { SharedFile } from '../../types/device';
-import { useShareFile } from '../share/useShareFile';
 import { usePdfDownload } from './usePdfDownload';
 
 const SharePdfButton = ({ file }: { file: SharedFile }) => {

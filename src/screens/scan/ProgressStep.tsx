@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common';
+import { SweepLine, type PhotoSubject } from '../../components/scan';
 import { formatPercent } from '../../domain';
 import { useLocale } from '../../hooks';
-import type { PhotoSubject } from './FramingGuide';
 import { PhotoPreview } from './PhotoPreview';
 import { ScanLayout } from './ScanLayout';
-import { SweepLine } from './SweepLine';
 
 interface ProgressStepProps {
   subject: PhotoSubject;

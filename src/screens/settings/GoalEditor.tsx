@@ -13,6 +13,7 @@ import {
 import { GoalFields, useGoalForm } from '../../components/profile';
 import { SPACING } from '../../config';
 import type { Goal } from '../../domain';
+import { useCloseAfterSave } from '../../hooks';
 import {
   goalEdited,
   goalRemoved,
@@ -21,7 +22,6 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../store';
-import { useCloseAfterSave } from './useCloseAfterSave';
 
 interface GoalEditorProps {
   /** Null starts a new goal in the preferred currency. */

@@ -2,9 +2,8 @@ import { MAX_FACT_LENGTH } from '@tagworth/contract';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, FormField, Section } from '../../components/common';
+import { AppText, FormField, GROWING_INPUT_PROPS, Section } from '../../components/common';
 import { SPACING } from '../../config';
-import { GROWING_INPUT_PROPS } from '../listing/growingInputProps';
 import { ChipSelect } from './ChipSelect';
 import { DELIVERY_OPTIONS, OFFER_OPTIONS, type SellerProfileFormValues } from './sellerProfileForm';
 

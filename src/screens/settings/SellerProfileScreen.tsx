@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Header, Screen, Section, UnsavedChangesGuard } from '../../components/common';
 import { toggleValue } from '../../components/options';
-import { useValidatedForm } from '../../hooks';
+import { useCloseAfterSave, useValidatedForm } from '../../hooks';
 import { profileUpdated, selectSellerProfile, useAppDispatch, useAppSelector } from '../../store';
 import { ChipSelect } from './ChipSelect';
 import { ListingTermsSection } from './ListingTermsSection';
@@ -12,7 +12,6 @@ import {
   createSellerProfile,
   sellerProfileFormSchema,
 } from './sellerProfileForm';
-import { useCloseAfterSave } from './useCloseAfterSave';
 
 export const SellerProfileScreen = () => {
   const { t } = useTranslation(['settings', 'common']);

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Divider, ListRow } from '../../components/common';
 import { formatDate } from '../../domain';
-import { useLocale, useServices, useTheme } from '../../hooks';
+import { useLocale, useRestorePurchases, useServices, useTheme } from '../../hooks';
 import { selectEntitlement, selectIsPro, selectScansLeft, useAppSelector } from '../../store';
 import type { Billing } from '../../types/billing';
-import { useRestorePurchases } from '../paywall/useRestorePurchases';
 import { SettingsGroup } from './SettingsGroup';
 
 const RestoreRow = ({ billing }: { billing: Billing }) => {

@@ -1,11 +1,18 @@
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText, type AppTextProps, BrandMark } from '../../components/common';
+import { View } from 'react-native';
+import { AppText, Wordmark, type AppTextProps } from '../../components/common';
 import { ItemPhoto } from '../../components/items';
 import { RADII, SPACING } from '../../config';
 import type { PricedItem } from '../../domain';
-import { createThemedStyles, useItemName, useMoney, useServices, useTheme } from '../../hooks';
+import {
+  createThemedStyles,
+  useItemName,
+  useMoney,
+  useResaleRangeLabel,
+  useServices,
+  useTheme,
+} from '../../hooks';
 
 /** A longer range no longer fits one line of the narrowest card at the display size. */
 const MAX_DISPLAY_RANGE_LENGTH = 13;
@@ -26,24 +33,14 @@ export const ShareCard = ({ ref, item, onPhotoLoad }: ShareCardProps) => {
   const { Gradient } = useServices().device;
   const getItemName = useItemName();
   const { formatResaleRange } = useMoney();
-  const { cautions, quantity } = item.valuation;
+  const rangeLabel = useResaleRangeLabel(item.valuation);
   const rangeText = formatResaleRange(item.valuation);
-  const rangeLabels = [
-    t('prices.resaleRange'),
-    quantity > 1 && t('item:prices.forAll', { quantity }),
-    cautions.includes('often_faked') && t('item.ifGenuine'),
-  ];
 
   // Without `collapsable={false}`, Android can flatten this view and leave nothing to capture.
   return (
     <View ref={ref} testID="share-card" collapsable={false} style={styles.card}>
-      <Gradient colors={[colors.hero, colors.heroEnd]} style={StyleSheet.absoluteFill} />
-      <View style={styles.brand}>
-        <BrandMark size={24} />
-        <CardText variant="bodyStrong" color="onHero">
-          Tagworth
-        </CardText>
-      </View>
+      <Gradient colors={[colors.hero, colors.heroEnd]} />
+      <Wordmark variant="bodyStrong" color="onHero" allowFontScaling={false} />
       <ItemPhoto
         item={item}
         label={t('item:photo.description')}
@@ -55,7 +52,7 @@ export const ShareCard = ({ ref, item, onPhotoLoad }: ShareCardProps) => {
       </CardText>
       <View>
         <CardText variant="label" color="onHeroMuted">
-          {rangeLabels.filter(Boolean).join(' · ')}
+          {rangeLabel}
         </CardText>
         <CardText
           variant={rangeText.length > MAX_DISPLAY_RANGE_LENGTH ? 'title' : 'display'}
@@ -63,7 +60,7 @@ export const ShareCard = ({ ref, item, onPhotoLoad }: ShareCardProps) => {
         >
           {rangeText}
         </CardText>
-        {cautions.includes('hidden_value') && (
+        {item.valuation.cautions.includes('hidden_value') && (
           <CardText variant="label" color="onHero">
             {t('item:notices.hiddenValue.title')}
           </CardText>
@@ -78,7 +75,6 @@ export const ShareCard = ({ ref, item, onPhotoLoad }: ShareCardProps) => {
 
 const useStyles = createThemedStyles(colors => ({
   card: { gap: SPACING.sm, padding: SPACING.md, backgroundColor: colors.hero },
-  brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   photo: {
     width: '100%',
     aspectRatio: 1,

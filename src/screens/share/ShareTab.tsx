@@ -5,10 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Button } from '../../components/common';
 import { RADII } from '../../config';
 import type { PricedItem } from '../../domain';
-import { useServices } from '../../hooks';
+import { useServices, useShareFile } from '../../hooks';
 import type { SharedFile } from '../../types/device';
 import { ShareCard } from './ShareCard';
-import { useShareFile } from './useShareFile';
 
 export const ShareTab = ({ item }: { item: PricedItem }) => {
   const { t } = useTranslation('share');

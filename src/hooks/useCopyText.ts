@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useServices, useSnackbar } from '../../hooks';
+import { useServices } from './useServices';
+import { useSnackbar } from './useSnackbar';
 
 /** Returns a function that copies `text` to the clipboard and announces the result. */
 export function useCopyText(): (text: string, successMessage: string) => void {
-  const { t } = useTranslation('share');
+  const { t } = useTranslation();
   const { clipboard } = useServices().device;
   const showSnackbar = useSnackbar();
 

@@ -1,7 +1,7 @@
-import { Notice } from '../../components/common';
-import { LostValuationNotice } from '../../components/valuation';
+import { Notice } from '../common';
 import { useErrorMessage } from '../../hooks';
 import { getApiErrorCode } from '../../services';
+import { LostValuationNotice } from './LostValuationNotice';
 
 interface ValuationErrorNoticeProps {
   itemId: string;

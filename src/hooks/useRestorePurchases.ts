@@ -1,9 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { isEntitlementActive } from '../../domain';
-import { useSnackbar } from '../../hooks';
-import { entitlementChanged, useAppDispatch } from '../../store';
-import type { Billing, Entitlement } from '../../types/billing';
+import { isEntitlementActive } from '../domain';
+import { entitlementChanged, useAppDispatch } from '../store';
+import type { Billing, Entitlement } from '../types/billing';
+import { useSnackbar } from './useSnackbar';
 
 /** Stores a restored entitlement, and reports every outcome in a snackbar. */
 export function useRestorePurchases(

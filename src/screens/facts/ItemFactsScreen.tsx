@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Button, Header, Screen, UnsavedChangesGuard } from '../../components/common';
+import { ValuationErrorNotice } from '../../components/valuation';
 import { SPACING } from '../../config';
 import type { PricedItem } from '../../domain';
-import { useReprice, useRepriceSnackbar } from '../../hooks';
+import { useCloseAfterSave, useReprice, useRepriceSnackbar } from '../../hooks';
 import type { RootScreenProps } from '../../navigation';
 import {
   itemFactsChanged,
@@ -16,31 +15,30 @@ import {
 import { FactField } from './FactField';
 import { havePriceFactsChanged, listFactKeys } from './factFields';
 import { useFactsForm } from './useFactsForm';
-import { ValuationErrorNotice } from './ValuationErrorNotice';
 
 const FactsEditor = ({ item }: { item: PricedItem }) => {
   const { t } = useTranslation(['facts', 'common', 'item']);
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showRepriceSnackbar = useRepriceSnackbar();
   const form = useFactsForm(item.facts);
   const reprice = useReprice(item.id);
-  const [isSavedLocally, setIsSavedLocally] = useState(false);
-  const isSaved = isSavedLocally || reprice.isSuccess;
-
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
+  const { isSaved, closeScreen } = useCloseAfterSave();
 
   // A price fact is stored only together with its new valuation, so that the two always agree.
   const saveFacts = form.handleSubmit(facts => {
     if (havePriceFactsChanged(item.facts, facts)) {
-      reprice.mutate({ facts }, { onSuccess: showRepriceSnackbar });
+      reprice.mutate(
+        { facts },
+        {
+          onSuccess(valuation) {
+            showRepriceSnackbar(valuation);
+            closeScreen();
+          },
+        },
+      );
     } else {
       dispatch(itemFactsChanged({ itemId: item.id, facts }));
-      setIsSavedLocally(true);
+      closeScreen();
     }
   });
 

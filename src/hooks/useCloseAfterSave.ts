@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useSnackbar } from '../../hooks';
+import { useSnackbar } from './useSnackbar';
 
 interface CloseAfterSave {
   /** Disable the screen's `UnsavedChangesGuard` when this is true. */
   isSaved: boolean;
-  /** Shows `message` in a snackbar and goes back after the next render. */
-  closeScreen(message: string): void;
+  /** Goes back after the next render, and shows `message` in a snackbar if it is given. */
+  closeScreen(message?: string): void;
 }
 
 export function useCloseAfterSave(): CloseAfterSave {
@@ -24,7 +24,9 @@ export function useCloseAfterSave(): CloseAfterSave {
     isSaved,
     closeScreen(message) {
       setIsSaved(true);
-      showSnackbar({ message });
+      if (message) {
+        showSnackbar({ message });
+      }
     },
   };
 }

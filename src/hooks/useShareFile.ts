@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { useServices, useSnackbar } from '../../hooks';
-import type { SharedFile } from '../../types/device';
+import type { SharedFile } from '../types/device';
+import { useServices } from './useServices';
+import { useSnackbar } from './useSnackbar';
 
-export interface FileSharing {
+interface FileSharing {
   shareFile(): void;
   isSharing: boolean;
 }

@@ -1,5 +1,6 @@
 import type { Language } from '@tagworth/contract';
-import { createSearchMatcher, isPriced, type SavedItem } from '../../domain';
+import { isPriced, type SavedItem } from './item';
+import { createSearchMatcher } from './search';
 
 export const STATUS_FILTERS = ['all', 'unsold', 'sold', 'drafts'] as const;
 export type StatusFilter = (typeof STATUS_FILTERS)[number];

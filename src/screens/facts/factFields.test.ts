@@ -1,4 +1,4 @@
-import { createPricedItem } from '../../../test/app';
+import { createPricedItem } from '../../../test/app/createTestServices';
 import { listFactKeys } from './factFields';
 
 test('lists the essential fact first and the flaws last', () => {

@@ -1,0 +1,2 @@
+export * from './FramingGuide';
+export * from './SweepLine';
