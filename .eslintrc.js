@@ -38,6 +38,8 @@ module.exports = {
       excludedFiles: ['*.test.*'],
       rules: {
         'react-native/no-color-literals': 'error',
+        // A string outside <Text> is an error on phones, but not in the browser or in Jest.
+        'react-native/no-raw-text': ['error', { skip: ['AppText', 'CardText'] }],
         'no-restricted-imports': [
           'error',
           { paths: DEVICE_LIBRARIES, patterns: [DEVELOPMENT_CODE] },
