@@ -1,3 +1,4 @@
+import './configureRendering';
 import { setTimeout as delay } from 'node:timers/promises';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { getItemName } from '@tagworth/contract';
