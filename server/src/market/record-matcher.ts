@@ -30,6 +30,7 @@ export interface MatchedRecord {
   unitLogPrice: number;
 }
 
+const MAX_CACHED_ITEMS = 20_000;
 const MARKETS_BY_CURRENCY: Record<string, Basis['market']> = {
   USD: 'US',
   CAD: 'CA',
@@ -38,6 +39,8 @@ const MARKETS_BY_CURRENCY: Record<string, Basis['market']> = {
 };
 
 export class RecordMatcher {
+  private readonly itemsByIdentity = new Map<string, ResolvedItem>();
+
   constructor(
     private readonly titleMatcher: TitleMatcher,
     private readonly itemResolver: ItemResolver,
@@ -49,7 +52,7 @@ export class RecordMatcher {
     if (!match) {
       return null;
     }
-    const item = this.itemResolver.resolveItem(match);
+    const item = this.resolveItem(match);
     return {
       record,
       match,
@@ -59,5 +62,19 @@ export class RecordMatcher {
       market: MARKETS_BY_CURRENCY[record.currency] ?? null,
       unitLogPrice: Math.log(record.priceUsd / match.quantity),
     };
+  }
+
+  /** Cached, because a source repeats few distinct identities. */
+  private resolveItem(match: TitleMatch): ResolvedItem {
+    const key = `${match.itemType}\n${match.brand}\n${match.model}`;
+    let item = this.itemsByIdentity.get(key);
+    if (!item) {
+      if (this.itemsByIdentity.size >= MAX_CACHED_ITEMS) {
+        this.itemsByIdentity.clear();
+      }
+      item = this.itemResolver.resolveItem(match);
+      this.itemsByIdentity.set(key, item);
+    }
+    return item;
   }
 }

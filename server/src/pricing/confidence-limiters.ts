@@ -1,6 +1,6 @@
 import type { Basis, ConfidenceLimiter, PriceQuestion } from '@tagworth/contract';
 import type { Identification } from '../identification/identification';
-import { hasHiddenValue, hasRecentSales } from './confidence';
+import { hasHiddenValue, hasRecentRecords } from './confidence';
 import type { ResolvedItem } from './item-resolver';
 
 export interface LimiterInput {
@@ -13,7 +13,7 @@ export interface LimiterInput {
 }
 
 const MIN_REPORTED_LOSS = 0.1;
-const FEW_RECORDS_COUNT = 20;
+const FEW_SALES_COUNT = 20;
 const WIDE_SPREAD_PROBABILITY = 0.75;
 
 /** Lists what lowers the confidence, by the approximate share of the score that each cause costs. */
@@ -27,7 +27,8 @@ export function listConfidenceLimiters({
 }: LimiterInput): ConfidenceLimiter[] {
   const priceLoss = 1 - priceProbability;
   const isTitled = item.type.flags.includes('titled');
-  const isRecent = hasRecentSales(basis, currentYear);
+  const isRecent = hasRecentRecords(basis, currentYear);
+  const saleCount = basis.kind === 'sales' ? basis.count : 0;
   const lacksModel = !item.modelKey || item.model?.flags.includes('product_line');
   const hasAssumedFacts = questions.some(({ key, isAssumed }) => isAssumed && key !== 'quantity');
 
@@ -40,7 +41,7 @@ export function listConfidenceLimiters({
     model_unknown: lacksModel && (item.brandKey || isTitled) ? 0.7 * priceLoss : 0,
     wide_price_spread: priceProbability < WIDE_SPREAD_PROBABILITY ? 0.5 * priceLoss : 0,
     no_recent_records: isRecent ? 0 : 0.2,
-    few_records: isRecent && basis.count < FEW_RECORDS_COUNT ? 0.12 : 0,
+    few_records: isRecent && saleCount < FEW_SALES_COUNT ? 0.12 : 0,
     unanswered_questions: hasAssumedFacts ? MIN_REPORTED_LOSS : 0,
   };
   return (Object.keys(losses) as ConfidenceLimiter[])

@@ -33,7 +33,7 @@ export function hasRecentRecords(
   return lastMonth !== null && currentYear - convertMonthToYear(lastMonth) < RECENT_YEARS;
 }
 
-export function hasRecentSales(basis: Basis, currentYear: number): boolean {
+function hasRecentSales(basis: Basis, currentYear: number): boolean {
   return basis.kind === 'sales' && hasRecentRecords(basis, currentYear);
 }
 

@@ -2,7 +2,7 @@ import type { FactKey, Facts } from '@tagworth/contract';
 import type { CatalogBrand, CatalogModel, CatalogType } from '../catalog/catalog-entries';
 import { tokenizeText } from '../catalog/normalize-text';
 import type { ItemIdentity } from '../identification/identification';
-import { parseUnitCount } from '../market/titles/title-facts';
+import { parsePackSize } from '../market/titles/title-facts';
 import { CONDITION_WORDS, METAL_WORD_PATTERN, STOP_WORDS } from '../market/titles/title-vocabulary';
 import { isExactProduct, type ResolvedItem } from './item-resolver';
 import { collectKnownFacts, type PriceFacts } from './price-facts';
@@ -59,7 +59,7 @@ export function describeItem(
       ...listConcepts(text, knownFacts.metal !== undefined),
     ],
     packSize:
-      item.type.questions.includes('quantity') || isExactProduct(item) ? 1 : parseUnitCount(text),
+      item.type.questions.includes('quantity') || isExactProduct(item) ? 1 : parsePackSize(text),
   };
 }
 

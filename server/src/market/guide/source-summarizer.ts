@@ -90,17 +90,30 @@ export class SourceSummarizer {
     );
   }
 
-  private addToGroup(subject: Subject, logPrice: number, matched: MatchedRecord): void {
+  private addToGroup(
+    { itemType, brandKey, modelKey }: Subject,
+    logPrice: number,
+    matched: MatchedRecord,
+  ): void {
     const { kind, marketplace, month } = matched.record;
     const { market, description } = matched;
-    const scope = { ...subject, kind, marketplace, market, firstMonth: month, lastMonth: month };
+    const scope = {
+      itemType,
+      brandKey,
+      modelKey,
+      kind,
+      marketplace,
+      market,
+      firstMonth: month,
+      lastMonth: month,
+    };
     const group = this.getOrCreateGroup(scope);
 
     group.scope.firstMonth = month < group.scope.firstMonth ? month : group.scope.firstMonth;
     group.scope.lastMonth = month > group.scope.lastMonth ? month : group.scope.lastMonth;
     group.yearSum += convertMonthToYear(month);
     group.logPrices.push(logPrice);
-    if (subject.modelKey && description.knownFacts.storageGb) {
+    if (modelKey && description.knownFacts.storageGb) {
       group.storageSizesGb.push(description.knownFacts.storageGb);
     }
   }

@@ -40,13 +40,10 @@ const TYPE_PATTERNS: PatternTable<string> = [
 
 const STORAGE_PATTERN = /\b(\d{1,4}) ?(gb|tb|go)\b(?! (of )?(ram|ddr|memory|unified))/g;
 const NUMBER_PATTERN = `\\d{1,3}|${[...NUMBER_WORDS.keys()].join('|')}`;
-const UNIT_COUNT_PATTERN = new RegExp(
-  [
-    `\\b(?:set|lot|pack|group|bundle|box) of (${NUMBER_PATTERN})\\b`,
-    `\\b(${NUMBER_PATTERN}) ?(?:packs?|pk|pairs?|pcs?|pieces?)\\b`,
-    `^(${[...NUMBER_WORDS.keys()].join('|')})\\b(?! (?:tier|tone|drawer|door|shelf|light))`,
-  ].join('|'),
+const PACK_SIZE_PATTERN = new RegExp(
+  `\\b(?:set|lot|pack|group|bundle|box) of (${NUMBER_PATTERN})\\b|\\b(${NUMBER_PATTERN}) ?(?:packs?|pk|pairs?|pcs?|pieces?)\\b`,
 );
+const LEADING_WORD_PATTERN = /^([a-z]+) (?!tier|tone|drawer|door|shelf|light)/;
 
 function findStatedValue<Value>(table: PatternTable<Value>, text: string): Value | undefined {
   return table.find(([, pattern]) => pattern.test(text))?.[0];
@@ -78,10 +75,15 @@ export function parseTypeId(text: string): string | undefined {
 }
 
 /** "Set of 4 stools" is 4 and "pair of lamps" is 2. Returns 1 when `text` states no count. */
-export function parseUnitCount(text: string): number {
-  const count = UNIT_COUNT_PATTERN.exec(text)?.slice(1).find(Boolean);
+export function parsePackSize(text: string): number {
+  const count = PACK_SIZE_PATTERN.exec(text)?.slice(1).find(Boolean);
   if (count) {
     return NUMBER_WORDS.get(count) ?? Math.max(Number(count), 1);
   }
   return /\bpair\b/.test(text) ? 2 : 1;
+}
+
+/** Also reads "four stools", which is safe only for types that come in sets: not for "Nine West". */
+export function parseUnitCount(text: string): number {
+  return NUMBER_WORDS.get(LEADING_WORD_PATTERN.exec(text)?.[1] ?? '') ?? parsePackSize(text);
 }
