@@ -4,6 +4,9 @@ import { BILLING_SCENARIO_KEY } from '../../../dev/billing/createLocalBilling';
 import { type AppDriver, matchTitle } from '../support/AppDriver';
 import type { Tour } from './Tour';
 
+/** In every language, the label includes the local billing's price in dollars. */
+const PURCHASE_BUTTON_NAME = /\$\d/;
+
 export async function visitSettings(app: AppDriver, tour: Tour) {
   const { t } = app;
   const pressRow = (titleKey: string) => app.pressButton(matchTitle(t(titleKey)));
@@ -40,9 +43,15 @@ export async function visitSettings(app: AppDriver, tour: Tour) {
   await pressRow('settings:subscription.upgrade');
   await tour.auditScreen('Paywall', t('paywall:plans.renewal'));
   await app.writeStorage([{ name: BILLING_SCENARIO_KEY, value: 'failure' }]);
-  await app.pressButton(/\$\d/);
+  await app.pressButton(PURCHASE_BUTTON_NAME);
   await tour.auditScreen('Failed purchase', t('paywall:purchase.failed'));
-  await app.pressButton(t('actions.close'));
+  await app.writeStorage([{ name: BILLING_SCENARIO_KEY, value: 'success' }]);
+  await app.pressButton(PURCHASE_BUTTON_NAME);
+  await app.selectTab(t('tabs.Home'));
+  await tour.expireSnackbar();
+  await tour.auditScreen('Home with Pro', t('home:quota.unlimited'));
+  await app.selectTab(t('tabs.Settings'));
+  await tour.auditScreen('Settings with Pro', t('paywall:title'));
 
   await pressRow('settings:backend.title');
   await tour.auditDialog('Backend sheet');
