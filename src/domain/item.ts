@@ -39,10 +39,6 @@ export function isPriced(item: SavedItem): item is PricedItem {
   return item.valuation !== null;
 }
 
-export function getPhotoName(itemId: string): string {
-  return `${itemId}.jpg`;
-}
-
 /** A close-up is stored only during its upload, but remains if the app is terminated meanwhile. */
 export function getCloseUpPhotoName(itemId: string): string {
   return `${itemId}-close-up.jpg`;
@@ -53,7 +49,7 @@ export function createDraft(): SavedItem {
   return {
     id,
     createdAt: new Date().toISOString(),
-    photoName: getPhotoName(id),
+    photoName: `${id}.jpg`,
     idempotencyKey: createRandomUuid(),
     valuation: null,
     facts: {},

@@ -1,13 +1,6 @@
-import {
-  createDraft,
-  createInitialProfile,
-  getCloseUpPhotoName,
-  getPhotoName,
-  type SavedItem,
-} from '../domain';
-import type { PhotoStore } from '../types/device';
+import { createDraft, createInitialProfile, getCloseUpPhotoName, type SavedItem } from '../domain';
 import { allDataDeleted, itemDeleted } from './actions';
-import { itemAdded, selectItemById, selectItems } from './itemsSlice';
+import { itemAdded, selectItemById } from './itemsSlice';
 import { saveChanges } from './persistence/persistenceMiddleware';
 import { isBackupKey, parseRecordKeys } from './persistence/recordKeys';
 import type { AppThunk } from './types';
@@ -23,11 +16,6 @@ export function saveDraft(sourceUri: string): AppThunk<Promise<SavedItem>> {
   };
 }
 
-async function deleteItemPhotos(photoStore: PhotoStore, itemId: string): Promise<void> {
-  await photoStore.deletePhoto(getPhotoName(itemId));
-  await photoStore.deletePhoto(getCloseUpPhotoName(itemId));
-}
-
 /** Deletes an item or a draft with its photo, and queues the deletion of its scan on the server. */
 export function deleteItem(itemId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { device }) => {
@@ -38,7 +26,8 @@ export function deleteItem(itemId: string): AppThunk<Promise<void>> {
     dispatch(itemDeleted(item));
     // A record that is still stored reappears on the next launch, and then needs its photo.
     if (await dispatch(saveChanges())) {
-      await deleteItemPhotos(device.photoStore, itemId);
+      await device.photoStore.deletePhoto(item.photoName);
+      await device.photoStore.deletePhoto(getCloseUpPhotoName(itemId));
     }
   };
 }
@@ -51,10 +40,6 @@ export function deleteAllData(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { backendId, device, recordStorage }) => {
     // The stored keys include the records that are unreadable or not loaded yet.
     const addresses = parseRecordKeys(await device.storage.getAllKeys(), backendId);
-    const itemIds = new Set([
-      ...addresses.flatMap(({ itemId }) => itemId ?? []),
-      ...selectItems(getState()).map(item => item.id),
-    ]);
     addresses
       .filter(({ table, itemId }) => itemId !== null || table === 'collections')
       .forEach(({ key }) => recordStorage.queueWrite(key, null));
@@ -67,7 +52,7 @@ export function deleteAllData(): AppThunk<Promise<void>> {
     await Promise.all([
       dispatch(saveChanges()),
       device.fileCache.deleteAllFiles(),
-      ...[...itemIds].map(itemId => deleteItemPhotos(device.photoStore, itemId)),
+      device.photoStore.deleteAllPhotos(),
     ]);
   };
 }

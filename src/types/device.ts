@@ -51,6 +51,8 @@ export interface PhotoStore {
   createUpload(photoName: string): Promise<PhotoUpload>;
   /** Resolves also when the photo does not exist. */
   deletePhoto(photoName: string): Promise<void>;
+  /** Includes the photos that no record refers to. */
+  deleteAllPhotos(): Promise<void>;
 }
 
 export interface NetworkMonitor {

@@ -55,6 +55,7 @@ export function createFakeDevice(locale: Partial<DeviceLocale> = {}) {
       deletePhoto: jest.fn(async (photoName: string) => {
         storedPhotos.delete(photoName);
       }),
+      deleteAllPhotos: jest.fn(async () => storedPhotos.clear()),
     },
     network: {
       addListener(listener: (isConnected: boolean) => void) {

@@ -2,7 +2,9 @@ import { MAX_PHOTO_BYTES } from '@tagworth/contract';
 import type { PhotoLibrary, PhotoStore } from '../../../src/types/device';
 import { encodeDownscaledJpeg, fetchBlob } from './blobs';
 
-const openPhotoCache = () => caches.open('photos');
+const PHOTO_CACHE_NAME = 'photos';
+
+const openPhotoCache = () => caches.open(PHOTO_CACHE_NAME);
 
 async function readPhoto(photoName: string): Promise<Blob> {
   const cache = await openPhotoCache();
@@ -30,6 +32,9 @@ export const photoStore: PhotoStore = {
   async deletePhoto(photoName) {
     const cache = await openPhotoCache();
     await cache.delete(photoName);
+  },
+  async deleteAllPhotos() {
+    await caches.delete(PHOTO_CACHE_NAME);
   },
 };
 

@@ -2,7 +2,8 @@ import type { PhotoStore } from '../../types/device';
 import { convertPathToUri, copyFile, deleteFileIfExists, type FileSystem } from './files';
 
 export function createPhotoStore(fs: FileSystem): PhotoStore {
-  const getPhotoPath = (photoName: string) => `${fs.dirs.DocumentDir}/photos/${photoName}`;
+  const photoDirectory = `${fs.dirs.DocumentDir}/photos`;
+  const getPhotoPath = (photoName: string) => `${photoDirectory}/${photoName}`;
 
   return {
     // The camera and the library downscale their own output. Re-encoding it here would drop the
@@ -16,5 +17,6 @@ export function createPhotoStore(fs: FileSystem): PhotoStore {
       type: 'image/jpeg',
     }),
     deletePhoto: photoName => deleteFileIfExists(fs, getPhotoPath(photoName)),
+    deleteAllPhotos: () => deleteFileIfExists(fs, photoDirectory),
   };
 }

@@ -100,6 +100,15 @@ describe('photo store', () => {
     await expect(readUri(await store.getPhotoUri('a.jpg'))).rejects.toThrow('ENOENT');
   });
 
+  test('deletes all photos', async () => {
+    const store = createPhotoStore(fs);
+    await store.savePhoto(await createSourceFile(), 'a.jpg');
+
+    await store.deleteAllPhotos();
+
+    expect(await readdir(fs.dirs.DocumentDir)).toEqual([]);
+  });
+
   test('ignores the deletion of a missing photo', async () => {
     await expect(createPhotoStore(fs).deletePhoto('a.jpg')).resolves.toBeUndefined();
   });

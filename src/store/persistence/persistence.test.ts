@@ -155,6 +155,15 @@ describe('deleting', () => {
     expect(services.device.storedPhotos.size).toBe(0);
   });
 
+  test('an item removes a close-up whose upload was interrupted', async () => {
+    const [item] = await storeItems(1);
+    services.device.storedPhotos.set(getCloseUpPhotoName(item.id), 'file:///label.jpg');
+
+    await (await startStore()).dispatch(deleteItem(item.id));
+
+    expect(services.device.storedPhotos.size).toBe(0);
+  });
+
   test('a collection keeps its items', async () => {
     const store = await startStore();
     const collectionId = store.dispatch(collectionCreated('Garage')).payload.id;
@@ -195,11 +204,16 @@ describe('deleteAllData', () => {
     expect(services.device.storedPhotos.size).toBe(0);
   });
 
-  test('removes a close-up whose upload was interrupted', async () => {
-    const [item] = await storeItems(1);
-    services.device.storedPhotos.set(getCloseUpPhotoName(item.id), 'file:///label.jpg');
+  test('removes the photo of an item that was deleted while writes failed', async () => {
+    const store = await startStore();
+    const { id } = await store.dispatch(saveDraft('file:///photo.jpg'));
+    await services.device.storage.setMany.withImplementation(
+      () => Promise.reject(new Error('Disk full')),
+      () => store.dispatch(deleteItem(id)),
+    );
+    expect(services.device.storedPhotos.size).toBe(1);
 
-    await (await startStore()).dispatch(deleteAllData());
+    await store.dispatch(deleteAllData());
 
     expect(services.device.storedPhotos.size).toBe(0);
   });
