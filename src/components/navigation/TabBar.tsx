@@ -96,7 +96,7 @@ const useStyles = createThemedStyles(colors => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: 2,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
   indicator: { paddingHorizontal: 12, paddingVertical: 3, borderRadius: RADII.hero },
