@@ -125,6 +125,24 @@ describe('imported sales', () => {
   });
 });
 
+describe('imported product summaries', () => {
+  beforeAll(() =>
+    importSales(
+      [...createSales('Timex Weekender', 300, 50), ...createSales('Timex watch', 300, 50)],
+      'guide_timex',
+    ),
+  );
+
+  it('are not cited as sales', async () => {
+    const { basis } = await repriceItem({ brand: 'Timex', model: 'Weekender' });
+    expect(basis.kind).toBe('estimate');
+  });
+
+  it("do not decide the price of the brand's unknown model", async () => {
+    expect(getResaleMidpoint(await repriceItem({ brand: 'Timex', model: '' }))).toBeLessThan(60);
+  });
+});
+
 describe('market import', () => {
   it('counts no sale twice when files overlap', async () => {
     const sales = createSales('Stroller', 60, 10);

@@ -1,7 +1,7 @@
 import type { Basis } from '@tagworth/contract';
 import { sum } from 'simple-statistics';
 import { groupBy } from '../market/group-by';
-import type { PriceStatistic } from '../market/guide/price-guide';
+import { isProductSummarySource, type PriceStatistic } from '../market/guide/price-guide';
 import { getCatalogLevel } from './catalog-prior';
 import type { ResolvedItem } from './item-resolver';
 import { sumWeights } from './linear-model';
@@ -14,7 +14,9 @@ const MIN_CITED_WEIGHT_SHARE = 0.03;
 const MIN_MARKET_SHARE = 0.6;
 
 export function describeBasis(item: ResolvedItem, levels: readonly PooledLevel[]): Basis {
-  const decidingLevel = levels.find(level => level.evidenceShare >= MIN_EVIDENCE_SHARE);
+  const decidingLevel = levels
+    .map(omitProductSummaries)
+    .find(level => level.evidenceShare >= MIN_EVIDENCE_SHARE);
   if (!decidingLevel) {
     return {
       level: getCatalogLevel(item),
@@ -52,6 +54,13 @@ export function describeBasis(item: ResolvedItem, levels: readonly PooledLevel[]
       .filter(Boolean),
     market: mainMarket?.value ?? null,
   };
+}
+
+/** Summary rows inform the price, but they cannot be cited as sales or as asking prices. */
+function omitProductSummaries(level: PooledLevel): PooledLevel {
+  const evidence = level.evidence.filter(({ source }) => !isProductSummarySource(source));
+  const citableShare = evidence.length > 0 ? sumWeights(evidence) / sumWeights(level.evidence) : 0;
+  return { ...level, evidence, evidenceShare: level.evidenceShare * citableShare };
 }
 
 function countRecords(statistics: PriceStatistic[]): number {

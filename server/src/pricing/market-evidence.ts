@@ -26,9 +26,7 @@ import {
 } from './market-effects';
 
 /** A statistic restated as a current log price on eBay. `weight` counts equivalent recent sales. */
-export interface Evidence extends WeightedValue {
-  statistic: PriceStatistic;
-}
+export type Evidence = WeightedValue & SourcedStatistic;
 
 interface SourcedStatistic {
   source: string;
@@ -78,9 +76,14 @@ export class MarketEvidence {
       const hasSales = sourceEntries.some(({ statistic }) => statistic.kind === 'sold');
       const maxWeight = hasSales ? MAX_SOURCE_WEIGHTS[level] : MAX_ASKING_SOURCE_WEIGHT;
       const sourceDiscount = maxWeight / (maxWeight + recordCount);
-      return sourceEntries.map(({ statistic }) => {
+      return sourceEntries.map(({ source, statistic }) => {
         const { value, weight } = this.restateRecord(item, statistic, targetYear);
-        return { statistic, value, weight: weight * statistic.recordCount * sourceDiscount };
+        return {
+          source,
+          statistic,
+          value,
+          weight: weight * statistic.recordCount * sourceDiscount,
+        };
       });
     });
   }

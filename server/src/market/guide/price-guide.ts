@@ -45,6 +45,11 @@ export interface PriceGuide<Source extends SourceStatistics = SourceSummary> {
   sources: Source[];
 }
 
+/** Such a source has one summary row for each product, instead of single sales. */
+export function isProductSummarySource(source: string): boolean {
+  return source.startsWith('guide_');
+}
+
 export function createSubjectKey({ itemType, brandKey, modelKey }: Subject): string {
   return `${itemType}/${brandKey}/${modelKey}`;
 }

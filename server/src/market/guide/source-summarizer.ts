@@ -7,11 +7,11 @@ import type { MatchedRecord } from '../record-matcher';
 import {
   convertMonthToYear,
   createSubjectKey,
+  isProductSummarySource,
   type PriceStatistic,
   type Subject,
 } from './price-guide';
 
-const GUIDE_SOURCE_PREFIX = 'guide_';
 /** Earlier records weigh so little that one period for all of them is enough. */
 const FIRST_HALF_YEAR_PERIOD = '2025-01';
 /** Bounds memory: past this many groups, those with a single record are dropped. */
@@ -49,7 +49,7 @@ export class SourceSummarizer {
     const logPrice = this.getStandardLogPrice(matched);
 
     // A price guide lists each product once, so its rows do not show which products are typical.
-    const isGuideRow = record.source.startsWith(GUIDE_SOURCE_PREFIX);
+    const isGuideRow = isProductSummarySource(record.source);
     if (modelKey && !(isGuideRow && item.model?.flags.includes('product_line'))) {
       this.addToGroup({ itemType, brandKey, modelKey }, logPrice, matched);
     }
