@@ -1,3 +1,5 @@
+import { QueryRunnerAlreadyReleasedError } from 'typeorm';
+
 const SOCKET_ERROR_CODES = [
   'ECONNREFUSED',
   'ECONNRESET',
@@ -13,8 +15,12 @@ const UNAVAILABLE_SQLSTATE = /^(08|57P0|53300)/;
 const DRIVER_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
-export function getErrorCode(error: unknown): string {
+function getErrorCode(error: unknown): string {
   return error instanceof Error && 'code' in error ? String(error.code) : '';
+}
+
+export function isQueryTimeout(error: unknown): boolean {
+  return error instanceof Error && error.message === 'Query read timeout';
 }
 
 export function isConnectionError(error: unknown): boolean {
@@ -26,7 +32,10 @@ export function isConnectionError(error: unknown): boolean {
     ('syscall' in error && error.syscall === 'connect') ||
     SOCKET_ERROR_CODES.includes(code) ||
     UNAVAILABLE_SQLSTATE.test(code) ||
-    DRIVER_MESSAGE.test(error.message)
+    DRIVER_MESSAGE.test(error.message) ||
+    isQueryTimeout(error) ||
+    // TypeORM throws this when the connection was lost between two queries of a transaction.
+    error instanceof QueryRunnerAlreadyReleasedError
   );
 }
 

@@ -8,6 +8,8 @@ export function runWithDeviceLock<Result>(
   work: (manager: EntityManager) => Promise<Result>,
 ): Promise<Result> {
   return dataSource.transaction(async manager => {
+    // Releases the lock if this process becomes unreachable without closing its connection.
+    await manager.query(`SET LOCAL idle_in_transaction_session_timeout = '60s'`);
     await manager.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [device.hash]);
     return work(manager);
   });

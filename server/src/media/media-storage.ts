@@ -21,25 +21,25 @@ export class MediaStorage {
 
   async writeFile(mediaPath: string, content: Uint8Array): Promise<void> {
     const filePath = this.resolveFilePath(mediaPath);
-    try {
-      await mkdir(path.dirname(filePath), { recursive: true });
-      await writeFile(filePath, content, { flush: true });
-    } catch (error) {
-      throw new ApiException('busy', 'Media storage is not writable. Retry later.', {
-        cause: error,
-      });
-    }
+    await mkdir(path.dirname(filePath), { recursive: true }).catch(throwNotWritable);
+    await writeFile(filePath, content, { flush: true }).catch(throwNotWritable);
   }
 
-  readFile(mediaPath: string): Promise<Buffer> {
-    return readFile(this.resolveFilePath(mediaPath));
+  /** Returns null when the file does not exist. */
+  readFile(mediaPath: string): Promise<Buffer | null> {
+    return readFile(this.resolveFilePath(mediaPath)).catch((cause: NodeJS.ErrnoException) => {
+      if (cause.code === 'ENOENT') {
+        return null;
+      }
+      throw new ApiException('busy', 'Media storage is not readable. Retry later.', { cause });
+    });
   }
 
   /** Ignores files that do not exist, so that a failed deletion can be retried. */
   async deleteFiles(mediaPaths: string[]): Promise<void> {
     await Promise.all(
       mediaPaths.map(mediaPath => rm(this.resolveFilePath(mediaPath), { force: true })),
-    );
+    ).catch(throwNotWritable);
   }
 
   getPublicUrl(mediaPath: string): string {
@@ -49,4 +49,8 @@ export class MediaStorage {
   private resolveFilePath(mediaPath: string): string {
     return path.join(this.settings.mediaDirectory, mediaPath);
   }
+}
+
+function throwNotWritable(cause: unknown): never {
+  throw new ApiException('busy', 'Media storage is not writable. Retry later.', { cause });
 }

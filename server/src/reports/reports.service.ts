@@ -85,13 +85,10 @@ export class ReportsService {
   }
 
   private async createPhotoCopy({ id, scan }: ValuationEntity): Promise<Buffer> {
-    const scanPhoto = await this.mediaStorage
-      .readFile(scan.photoPath)
-      .catch((error: NodeJS.ErrnoException) => {
-        throw error.code === 'ENOENT'
-          ? new ApiException('not_found', `The photo of valuation ${id} no longer exists.`)
-          : error;
-      });
+    const scanPhoto = await this.mediaStorage.readFile(scan.photoPath);
+    if (!scanPhoto) {
+      throw new ApiException('not_found', `The photo of valuation ${id} no longer exists.`);
+    }
     return sharp(scanPhoto)
       .resize(REPORT_PHOTO_LONG_EDGE, REPORT_PHOTO_LONG_EDGE, {
         fit: 'inside',

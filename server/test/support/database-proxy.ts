@@ -27,6 +27,10 @@ export async function startDatabaseProxy(databaseUrl: string) {
     async start() {
       await once(server.listen(Number(proxyUrl.port), proxyUrl.hostname), 'listening');
     },
+    /** Stops forwarding queries on the open connections, without closing them. */
+    stallConnections() {
+      clientSockets.forEach(socket => socket.unpipe());
+    },
     async stop() {
       const closed = once(server.close(), 'close');
       clientSockets.forEach(socket => socket.destroy());
