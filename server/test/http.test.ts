@@ -9,6 +9,20 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
+const ITEM = {
+  category: 'watches_jewelry',
+  condition: 'good',
+  resaleLow: 10,
+  resaleHigh: 20,
+  quickSale: 12,
+  listPrice: 25,
+};
+
+async function createListing(fields) {
+  const request = { item: ITEM, marketplace: 'ebay', style: 'seo', ...fields };
+  return (await server.createDevice().http.post('/listings').send(request).expect(200)).body;
+}
+
 it('serves /health without a device ID', async () => {
   expect((await fetch(`${server.url}/health`)).status).toBe(200);
 });
@@ -36,6 +50,26 @@ it.each([
     .type('json')
     .send(body);
   expect(response).toMatchObject({ status, body: { code } });
+});
+
+it('names the expected content type when the body is not JSON', async () => {
+  const { body } = await server
+    .createDevice()
+    .http.post('/listings')
+    .type('form')
+    .send('{}')
+    .expect(400);
+  expect(body.message).toContain('Content-Type: application/json');
+});
+
+it.each([
+  [{ language: null, price: null, profile: null }, {}],
+  [{ item: { ...ITEM, model: null, facts: { size: null } } }, {}],
+  [{ currency: 'eur' }, { currency: 'EUR' }],
+  [{ language: 'de-DE' }, { language: 'de' }],
+  [{ language: 'pt_BR' }, { language: 'pt' }],
+])('reads the fields %j as %j', async (fields, canonicalFields) => {
+  expect(await createListing(fields)).toEqual(await createListing(canonicalFields));
 });
 
 it('responds 503, not 429, over the rate limit', async () => {

@@ -2,11 +2,12 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { Response } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
+import { Settings } from '../config/settings';
 import { ApiExceptionFilter } from '../errors/api-exception.filter';
 import { createNestLogger, createRequestLogger } from '../logging/logger';
 import { DEMO_DIRECTORY } from '../media/demo-photo';
 import { MEDIA_URL_PREFIX } from '../media/media-storage';
-import { Settings } from '../config/settings';
+import { omitNull } from './normalize-request';
 import { serveOpenApi } from './openapi';
 import { RequestValidationPipe } from './request-validation.pipe';
 
@@ -29,7 +30,7 @@ export function configureHttp(app: NestExpressApplication, logger: Logger): void
     }),
   );
 
-  app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
+  app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE, reviver: omitNull });
   app.useGlobalPipes(new RequestValidationPipe());
   app.useGlobalFilters(new ApiExceptionFilter());
 
