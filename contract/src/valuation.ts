@@ -30,7 +30,6 @@ export type Identity = z.infer<typeof identitySchema>;
 
 /** `appearance`: inferred from the image. `printed`: read from the item. `seller`: typed or confirmed. */
 export const fieldSourceSchema = z.enum(['appearance', 'printed', 'seller']);
-export type FieldSource = z.infer<typeof fieldSourceSchema>;
 
 export const DETAIL_FIELDS = ['itemType', 'brand', 'model', 'condition'] as const;
 export type DetailField = (typeof DETAIL_FIELDS)[number];

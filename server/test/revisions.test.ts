@@ -46,6 +46,13 @@ describe('POST /valuations/reprice', () => {
     expect(body).toMatchObject({ itemType: 'smartphone', category: 'electronics' });
   });
 
+  it('keeps the type that the seller chose while the brand and model are unchanged', async () => {
+    const edits = { brand: 'Apple', model: 'iPhone 13', itemType: 'other_electronics' };
+    const { body: editedValuation } = await device.repriceValuation(valuation, edits);
+    const { body } = await device.repriceValuation(editedValuation, { condition: 'fair' });
+    expect(body.itemType).toBe('other_electronics');
+  });
+
   it('keeps the quantity and facts that a later request omits', async () => {
     const edits = { quantity: 4, facts: { flaws: 'Scratched clasp' } };
     const { body: editedValuation } = await device.repriceValuation(valuation, edits);

@@ -40,7 +40,7 @@ export function applySellerEdits(
   };
 }
 
-/** Without an explicit type, a catalog model brings its own: "Dyson V8" is a vacuum cleaner whatever the photo suggested. */
+/** Without an explicit type, a newly typed catalog model sets it: "Dyson V8" is a vacuum cleaner whatever the photo suggested. */
 function resolveItemType(
   catalog: Catalog,
   previous: Identification,
@@ -56,7 +56,8 @@ function resolveItemType(
     return request.itemType;
   }
   const brand = catalog.findBrand(request.brand);
-  if (!brand) {
+  const isNameUnchanged = request.brand === previous.brand && request.model === previous.model;
+  if (!brand || isNameUnchanged) {
     return previous.itemType;
   }
   const modelTypeIds = [...brand.positionsByType.keys()].filter(typeId =>
