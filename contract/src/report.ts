@@ -7,7 +7,11 @@ export const reportRequestSchema = z.object({
   currency: currencySchema,
   language: languageSchema,
   /** Date of the rate table that the app displays. Defaults to the server's latest. */
-  ratesDate: z.iso.date().optional(),
+  ratesDate: z.iso
+    .date()
+    // ISO 8601 has a year 0, which PostgreSQL rejects.
+    .refine(date => !date.startsWith('0000'), 'Invalid year')
+    .optional(),
 });
 export type ReportRequest = z.infer<typeof reportRequestSchema>;
 

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { convertFromUsd, formatMoney, reportSchema } from '@tagworth/contract';
+import { Piscina } from 'piscina';
 import { DataSource } from 'typeorm';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { Clock } from '../src/config/clock';
 import { ApiException } from '../src/errors/api.exception';
 import { MediaStorage } from '../src/media/media-storage';
 import { RatesService } from '../src/rates/rates.service';
-import { PdfPool } from '../src/reports/pdf/pdf-pool';
+import { MAX_QUEUED_PDFS, PdfPool } from '../src/reports/pdf/pdf-pool';
 import { readPdf } from './support/read-pdf';
 import { createPhotoAssessment } from '../src/valuations/photo-assessment';
 import { ValuationEntity } from '../src/valuations/valuation.entity';
@@ -99,6 +100,7 @@ describe('POST /reports', () => {
     [{ currency: 'XXX' }, 400],
     [{ language: 'xx' }, 400],
     [{ ratesDate: '1999-01-01' }, 400],
+    [{ ratesDate: '0000-01-01' }, 400],
   ])('rejects %j with status %i', async (overrides, expectedStatus) => {
     expect((await requestReport(overrides)).status).toBe(expectedStatus);
   });
@@ -111,6 +113,15 @@ describe('POST /reports', () => {
   it('responds 404 when the scan’s photo is missing from storage', async () => {
     await server.app.get(MediaStorage).deleteFiles([valuation.remotePhotoUrl.split('/media/')[1]]);
     expect((await requestReport()).status).toBe(404);
+  });
+
+  it('responds 503 when the PDF queue is full', async () => {
+    vi.spyOn(Piscina.prototype, 'queueSize', 'get').mockReturnValue(MAX_QUEUED_PDFS);
+    expect(await requestReport()).toMatchObject({
+      status: 503,
+      headers: { 'retry-after': '5' },
+      body: { code: 'busy' },
+    });
   });
 
   it('leaves no file when the PDF cannot be written', async () => {

@@ -5,6 +5,7 @@ it.each([
   ['abcde23456', 'ABCDE23456'],
   [' ABCDE-23456 ', 'ABCDE23456'],
   ['B00K1NG234', 'BOOKING234'],
+  ['A8CDE23456', 'ABCDE23456'],
 ])('parses "%s" as %s', (input, expectedCode) => {
   expect(parseReportCode(input)).toBe(expectedCode);
 });

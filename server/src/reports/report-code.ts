@@ -10,8 +10,13 @@ export function createReportCode(): string {
   ).join('');
 }
 
-/** Parses a code as a buyer may type it. Base32 has no 0 or 1, so they can only mean O and I. */
+/** Parses a code as a buyer may type it. Base32 has no 0, 1 or 8, so they are read as O, I and B. */
 export function parseReportCode(input: string): string | undefined {
-  const code = input.toUpperCase().replace(/[\s-]/g, '').replaceAll('0', 'O').replaceAll('1', 'I');
+  const code = input
+    .toUpperCase()
+    .replace(/[\s-]/g, '')
+    .replaceAll('0', 'O')
+    .replaceAll('1', 'I')
+    .replaceAll('8', 'B');
   return reportCodeSchema.safeParse(code).data;
 }

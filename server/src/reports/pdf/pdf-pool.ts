@@ -4,7 +4,7 @@ import { ApiException } from '../../errors/api.exception';
 import { resolveWorkerPath } from '../../server-paths';
 import type { PdfInput } from './render-report-pdf';
 
-const MAX_QUEUED_PDFS = 50;
+export const MAX_QUEUED_PDFS = 50;
 
 /** Renders PDFs in a worker thread, because text layout and font subsetting are synchronous. */
 @Injectable()
