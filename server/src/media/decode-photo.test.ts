@@ -1,7 +1,12 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { PHOTO_LONG_EDGE } from '@tagworth/contract';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { decodePhoto } from './decode-photo';
+
+// Made with: convert -size 64x64 xc:red xc:blue +append -depth 8 red-blue.heic
+const RED_BLUE_HEIC = readFileSync(path.join(__dirname, '../../test/fixtures/red-blue.heic'));
 
 function createImage(width = 40, height = 20, background = '#808080') {
   return sharp({ create: { width, height, channels: 4, background } });
@@ -38,4 +43,19 @@ it('rejects a truncated JPEG', async () => {
 it('rejects an SVG document', async () => {
   const svg = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>');
   await expect(decodePhoto(svg)).rejects.toMatchObject({ code: 'unreadable_photo' });
+});
+
+it('decodes the colors of a HEIC image', async () => {
+  const { data, width, height } = await decodePhoto(RED_BLUE_HEIC);
+  const roundChannels = pixel => [...pixel].map(channel => Math.round(channel / 255));
+
+  expect([width, height]).toEqual([128, 64]);
+  expect(roundChannels(data.subarray(0, 3))).toEqual([1, 0, 0]);
+  expect(roundChannels(data.subarray(-3))).toEqual([0, 0, 1]);
+});
+
+it('rejects a truncated HEIC image', async () => {
+  await expect(decodePhoto(RED_BLUE_HEIC.subarray(0, -20))).rejects.toMatchObject({
+    code: 'unreadable_photo',
+  });
 });
