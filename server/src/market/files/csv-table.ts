@@ -15,7 +15,7 @@ export interface CsvTable {
 }
 
 export interface TableRow {
-  /** Trimmed. An empty cell is absent. */
+  /** Trimmed and in Unicode NFC. An empty cell is absent. */
   fields: Partial<Record<Field, string>>;
   hasTooManyCells: boolean;
   lineNumber: number;
@@ -65,7 +65,7 @@ export async function* readTableRows(table: CsvTable): AsyncGenerator<TableRow> 
     const fields: TableRow['fields'] = {};
     for (const [field, columnIndex] of columnIndexes) {
       // PostgreSQL cannot store NUL.
-      fields[field] = cells[columnIndex]?.replaceAll('\0', '').trim() || undefined;
+      fields[field] = cells[columnIndex]?.replaceAll('\0', '').trim().normalize() || undefined;
     }
     const hasTooManyCells =
       !layout.hasExtraCells && cells.slice(headerRow.cells.length).some(hasText);

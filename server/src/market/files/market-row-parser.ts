@@ -34,8 +34,7 @@ export class MarketRowParser {
     const title = fields.title
       ?.split(/[\r\n]/, 1)[0]
       ?.replace(/\s+/g, ' ')
-      .trim()
-      .normalize();
+      .trim();
     const source = fields.source ?? constants.source;
     const kind = parseEnum(RECORD_KINDS, fields.kind ?? constants.kind);
     const condition = /^(y|yes|true)$/i.test(fields.isNewWithTags ?? '')

@@ -46,6 +46,12 @@ describe('records file', () => {
     ]);
   });
 
+  it('reads composed and decomposed accents as the same record', async () => {
+    const row = 'shop,sold,2024-03-25,Hermès scarf,good,90,EUR,Hermès';
+    const [composed, decomposed] = await readLines(`${HEADER},brand`, row, row.normalize('NFD'));
+    expect(decomposed).toEqual({ ...composed, brand: 'Hermès' });
+  });
+
   it.each([
     ['a byte order mark and CRLF', `\uFEFF${CLEAN_FILE.replaceAll('\n', '\r\n')}`],
     ['a title above the header', `March sales\n\n${CLEAN_FILE}`],
