@@ -12,7 +12,7 @@ export type TypeRanking = RankedCandidate<TypeEvidence>[];
 
 /** The share of a finer type's probability that counts toward its parent. */
 const GENERAL_NAME_UTILITY = 0.12;
-/** Only these leading types and their ancestors can be chosen; the rest have no probability to speak of. */
+/** Only these leading types and their ancestors can be chosen; the rest are negligible. */
 const SHORTLIST_LENGTH = 40;
 /** A photo of a rating plate or a box shows little of the item's shape. */
 const LABEL_APPEARANCE_WEIGHT = 0.5;

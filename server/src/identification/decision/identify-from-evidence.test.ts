@@ -83,6 +83,10 @@ describe('brand', () => {
     expect([brand, ...alternatives.map(alternative => alternative.brand)]).not.toContain('Theory');
   });
 
+  it('reads a brand that the catalog lacks from a company name', () => {
+    expect(identifyWithText('toaster', 'Manufactured by Velmora GmbH').brand).toBe('Velmora');
+  });
+
   it('offers the leading brands of a type when none is legible', () => {
     const { alternatives } = identifyObservation('running_shoe');
     expect(alternatives).toContainEqual(expect.objectContaining({ brand: 'Nike' }));

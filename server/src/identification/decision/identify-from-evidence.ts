@@ -79,7 +79,7 @@ function describeItem(
     },
     alternatives: selectAlternatives(identity, [
       ...listTypeAlternatives({ types, type, brand }, model),
-      ...listCommonBrandAlternatives({ types, type, brand }, typeProbability),
+      ...listCommonBrandAlternatives({ types, type, brand }, identity.model, typeProbability),
       ...listNameAlternatives(identity, brands.rejected, models.rejected),
     ]),
     facts: { ...collectFacts(evidence, type, identity.model), ...damageFacts },

@@ -6,7 +6,7 @@ import type { ItemContext, ModelName } from './model-candidates';
 
 const MAX_ALTERNATIVE_COUNT = 3;
 const MIN_TYPE_PROBABILITY = 0.004;
-/** Below this, a name is a misreading that would look absurd on a chip. */
+/** A less probable name is nearly always a misreading. */
 const MIN_NAME_PROBABILITY = 0.15;
 /** A finer or more general name for an offered type corrects less than an unrelated type does. */
 const RELATED_TYPE_DISCOUNT = 0.3;
@@ -36,13 +36,14 @@ export function listNameAlternatives(
 /** A logo without letters cannot be read, so an item with no brand is offered its type's leading ones. */
 export function listCommonBrandAlternatives(
   item: ItemContext,
+  model: string,
   typeProbability: number,
 ): IdentityCandidate[] {
   const brands = item.brand ? [] : findTypeEvidence(item.types, item.type).commonBrands;
   return brands.map(({ name, share }) => ({
     itemType: item.type.id,
     brand: name,
-    model: '',
+    model,
     probability: share * typeProbability,
   }));
 }
@@ -76,15 +77,22 @@ export function listTypeAlternatives(
     }));
 }
 
+/** The most probable candidates that differ from `chosen` and from each other. */
 export function selectAlternatives(
   chosen: ItemIdentity,
   candidates: IdentityCandidate[],
 ): IdentityCandidate[] {
-  return candidates
-    .filter(
-      ({ itemType, brand, model }) =>
-        itemType !== chosen.itemType || brand !== chosen.brand || model !== chosen.model,
-    )
-    .sort(compareProbabilities)
-    .slice(0, MAX_ALTERNATIVE_COUNT);
+  const alternatives: IdentityCandidate[] = [];
+  for (const candidate of candidates.toSorted(compareProbabilities)) {
+    if (![chosen, ...alternatives].some(other => isSameIdentity(candidate, other))) {
+      alternatives.push(candidate);
+    }
+  }
+  return alternatives.slice(0, MAX_ALTERNATIVE_COUNT);
+}
+
+function isSameIdentity(left: ItemIdentity, right: ItemIdentity): boolean {
+  return (
+    left.itemType === right.itemType && left.brand === right.brand && left.model === right.model
+  );
 }

@@ -23,7 +23,7 @@ const TEXT_FEATURE_NAMES = [
 ];
 /** No labelled close-ups exist to calibrate a higher probability on. */
 const MAX_TYPE_PROBABILITY = 0.95;
-const SURE_BRAND_PROBABILITY = 0.85;
+const BRAND_OVERRIDE_PROBABILITY = 0.85;
 /** A close-up adds no other facts, so a color or an author that the seller removed stays removed. */
 const LABEL_FACT_KEYS = ['size', 'isbn', 'barcode'];
 
@@ -83,7 +83,8 @@ function isSetBySeller(identification: Identification, field: keyof ItemIdentity
 /** A label also names suppliers, such as a sole's or a battery's, so an unsure reading replaces nothing. */
 function canReplaceBrand(previous: Identification, probability: number): boolean {
   return (
-    !previous.brand || probability >= Math.min(previous.probabilities.brand, SURE_BRAND_PROBABILITY)
+    !previous.brand ||
+    probability >= Math.min(previous.probabilities.brand, BRAND_OVERRIDE_PROBABILITY)
   );
 }
 
@@ -99,7 +100,7 @@ function setPrintedField(
   const earlierProbability = target[field] === value ? target.probabilities[field] : 0;
   target[field] = value;
   target.probabilities[field] = Math.max(probability, earlierProbability);
-  target.sources[field] = 'printed';
+  target.sources[field] = value ? 'printed' : 'appearance';
 }
 
 /** Takes the earlier type probabilities as the prior, and the label's text as the evidence. */
