@@ -235,6 +235,34 @@ describe('required content', () => {
     );
   });
 
+  test('the longest possible item keeps its flaws and price on Depop', () => {
+    const facts = {
+      author: 'a'.repeat(60),
+      color: 'c'.repeat(44),
+      size: 's'.repeat(16),
+      metal: 'plated',
+      carrierLock: 'locked',
+      damage: 'cracked_screen',
+      working: 'no',
+      flaws: `${'f\n'.repeat(148)}last`,
+    };
+    const item = {
+      itemType: 'uninterruptible_power_supply',
+      brand: 'b'.repeat(60),
+      model: 'm'.repeat(120),
+      quantity: 999,
+      facts,
+    };
+    const descriptions = COMBINATIONS.filter(({ marketplace }) => marketplace === 'depop').map(
+      ({ condition, ...options }) =>
+        writeTestListing({ ...item, condition }, { ...options, price: 777 }).description,
+    );
+    expectAll(
+      descriptions,
+      description => description.includes('f;last') && description.includes('777'),
+    );
+  });
+
   test('damage seen in the photo appears', () => {
     expectAll(
       allSamples.filter(({ item }) => item.facts.damage),

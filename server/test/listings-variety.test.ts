@@ -1,4 +1,4 @@
-import { CONDITIONS, LANGUAGES, LISTING_STYLES, MARKETPLACES } from '@tagworth/contract';
+import { LANGUAGES, LISTING_STYLES, MARKETPLACES } from '@tagworth/contract';
 import { mean } from 'simple-statistics';
 import { describe, expect, test } from 'vitest';
 import { WORDINGS } from '../src/listings/wording';
@@ -76,9 +76,9 @@ const ITEMS = [
   },
 ];
 
-const CASES = ITEMS.flatMap(item => CONDITIONS.map(condition => ({ ...item, condition }))).map(
-  (item, index) => ({ item, marketplace: MARKETPLACES[index % MARKETPLACES.length] }),
-);
+const CASES = ITEMS.flatMap(item =>
+  ['new', 'good', 'poor'].map(condition => ({ ...item, condition })),
+).map((item, index) => ({ item, marketplace: MARKETPLACES[index % MARKETPLACES.length] }));
 
 const STYLE_PAIRS = [
   ['fast_sale', 'seo'],

@@ -35,7 +35,7 @@ describe('POST /listings', () => {
   test('returns a listing that matches the contract', async () => {
     const { body } = await postListing().expect(200);
     expect(listingSchema.parse(body)).toMatchObject({
-      title: 'Casio A168 Watch Good Condition',
+      title: 'Casio A168 Watch - Good Condition',
       price: 32,
       conditionLabel: 'Used',
       restriction: null,
@@ -54,7 +54,7 @@ describe('POST /listings', () => {
     const { body } = await postListing({ item: { ...WATCH, itemType: 'removed_type' } }).expect(
       200,
     );
-    expect(body.title).toBe('Casio A168 Good Condition');
+    expect(body.title).toBe('Casio A168 - Good Condition');
   });
 
   test.each([

@@ -9,15 +9,19 @@ export interface MarketplaceFormat {
   usesTitleCase: boolean;
   leadsWithEra?: boolean;
   forbidsLikeNewInTitle?: boolean;
-  /** A Fast Sale description has one sentence per line. */
+  /** A Fast Sale description puts its price, body and invitation on separate lines. */
   usesShortLines?: boolean;
-  /** Even a Fast Sale description names the item and avoids casual words for its condition. */
+  /** Even a Fast Sale description avoids casual words for the condition. */
   isFormal?: boolean;
   hasFollowers?: boolean;
   /** The title is the description's first line, so the next line must not repeat it. */
   showsTitleInline?: boolean;
-  /** An SEO description lists the brand, model and color again, although its first sentence has them. */
+  /** The site shows the condition beside the title, so only an SEO title repeats it. */
+  omitsGradeFromTitle?: boolean;
+  /** An SEO table lists every fact, even those that the first sentence has. */
   expectsFullTable?: boolean;
+  /** An SEO title adds a synonym, and an SEO table lists the brand and model of a known product. */
+  isSearchDriven?: boolean;
   /** Elsewhere, shipping is either assumed or not allowed. */
   mentionsShipping?: boolean;
   /** Replacements for types whose names contain a word that the marketplace forbids. */
@@ -42,6 +46,7 @@ export const MARKETPLACE_FORMATS: Record<Marketplace, MarketplaceFormat> = {
     usesTitleCase: true,
     forbidsLikeNewInTitle: true,
     expectsFullTable: true,
+    isSearchDriven: true,
     forbiddenNotePatterns: [OUTSIDE_PAYMENT],
   },
   facebook: {
@@ -54,7 +59,7 @@ export const MARKETPLACE_FORMATS: Record<Marketplace, MarketplaceFormat> = {
     titleFacts: [...SPECIFICATIONS, 'color', 'material', 'size', 'year'],
     titleSeparators: [' ', ' '],
     usesTitleCase: true,
-    expectsFullTable: true,
+    isSearchDriven: true,
     hasFollowers: true,
     forbiddenNotePatterns: [OUTSIDE_PAYMENT],
   },
@@ -62,7 +67,7 @@ export const MARKETPLACE_FORMATS: Record<Marketplace, MarketplaceFormat> = {
     titleFacts: [...SPECIFICATIONS, 'size', 'color', 'material', 'year'],
     titleSeparators: [' ', ' '],
     usesTitleCase: true,
-    expectsFullTable: true,
+    isSearchDriven: true,
     usesShortLines: true,
     hasFollowers: true,
     forbiddenNotePatterns: [OUTSIDE_PAYMENT, BIDDING, TRADES],
@@ -71,6 +76,7 @@ export const MARKETPLACE_FORMATS: Record<Marketplace, MarketplaceFormat> = {
     titleFacts: [...SPECIFICATIONS, 'color', 'material', 'size', 'year'],
     titleSeparators: [', ', ', '],
     usesTitleCase: false,
+    omitsGradeFromTitle: true,
     usesShortLines: true,
     hasFollowers: true,
     forbiddenNotePatterns: [OUTSIDE_PAYMENT, OTHER_MARKETPLACE, BIDDING],
@@ -92,7 +98,7 @@ export const MARKETPLACE_FORMATS: Record<Marketplace, MarketplaceFormat> = {
     usesTitleCase: true,
     leadsWithEra: true,
     isFormal: true,
-    expectsFullTable: true,
+    isSearchDriven: true,
     hasFollowers: true,
     forbiddenNotePatterns: [OUTSIDE_PAYMENT],
   },

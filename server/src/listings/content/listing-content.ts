@@ -54,7 +54,8 @@ export type Term = DeliveryTerm | OfferTerm;
 
 export type DetailValue =
   | { source: 'text'; kind: TextDetailKind; text: string }
-  | { source: 'color'; color: Color }
+  /** `isMetallic`: beside the name, this color would be read as the metal. */
+  | { source: 'color'; color: Color; isMetallic: boolean }
   | { source: 'metal'; metal: Metal }
   | { source: 'status'; status: Status };
 

@@ -36,6 +36,8 @@ export function selectContent(
   const price = selectPrice(request, type, rate);
   const flaws = joinLines(cleanSellerText(facts.flaws, marketplace), '; ');
   const fault = facts.working === 'partly' || facts.working === 'no' ? facts.working : null;
+  const buyerTopic = facts.measurements ? topic : unmeasuredTopic;
+
   const isRegularSeller =
     profile.categories.includes(item.category) && profile.marketplaces.includes(marketplace);
 
@@ -58,7 +60,8 @@ export function selectContent(
       ['like_new', 'good'].includes(item.condition),
     details: selectDetails(facts, type, catalog, marketplace),
     price,
-    topic: facts.measurements ? topic : unmeasuredTopic,
+    // A new or faulty item is not bought on its close-ups or measurements.
+    topic: item.condition === 'new' || fault ? 'photos' : buyerTopic,
     invitesFollowers: isRegularSeller && format.hasFollowers === true,
     deliveryTerm: selectDeliveryTerm(profile.terms, type, marketplace),
     offerTerm: offers === 'firm' && price === null ? null : offers,

@@ -70,14 +70,21 @@ function readValue(
   const color = text.toLowerCase();
   if (factKey === 'color' && isColor(color)) {
     const isRedundant = traits.color === 'ignored' || color === facts.metal;
-    return isRedundant ? undefined : { source: 'color', color };
+    const isMetallic = traits.color === 'metallic' && ['gold', 'silver'].includes(color);
+    return isRedundant ? undefined : { source: 'color', color, isMetallic };
   }
   return { source: 'text', kind: getTextKind(factKey, text, traits), text: normalizeCode(text) };
 }
 
 function isPhrase(factKey: FactKey, value: DetailValue, traits: TypeTraits): boolean {
-  if (value.source === 'color') {
-    return traits.color !== 'metallic' || !['gold', 'silver'].includes(value.color);
+  // "Rose gold ring" would claim the metal, so such a color keeps its label.
+  if (
+    value.source === 'text' &&
+    factKey === 'color' &&
+    traits.color === 'metallic' &&
+    /gold|silver/i.test(value.text)
+  ) {
+    return false;
   }
   return (
     value.source !== 'text' ||

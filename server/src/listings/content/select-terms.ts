@@ -11,10 +11,10 @@ export function selectDeliveryTerm(
   marketplace: Marketplace,
 ): DeliveryTerm | null {
   const canPickUp = terms.pickup && MARKETPLACE_RULES[marketplace].delivery !== 'shipping';
+  // A standing offer to ship does not cover a sofa, unless it is the seller's only delivery.
+  const isTooLarge = type.shippingSize === 'freight' && canPickUp;
   const canShip =
-    terms.shipping &&
-    MARKETPLACE_FORMATS[marketplace].mentionsShipping &&
-    type.shippingSize !== 'freight';
+    terms.shipping && MARKETPLACE_FORMATS[marketplace].mentionsShipping && !isTooLarge;
   if (canShip) {
     return canPickUp ? 'pickupOrShipping' : 'shipping';
   }

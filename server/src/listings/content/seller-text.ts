@@ -1,4 +1,4 @@
-import { type Marketplace, sanitizeDescription } from '@tagworth/contract';
+import { type Marketplace, MAX_FACT_LENGTH, sanitizeDescription } from '@tagworth/contract';
 
 // Control characters other than line breaks and tabs, zero-width spaces and bidirectional overrides.
 const INVISIBLE_CHARACTERS =
@@ -53,10 +53,12 @@ export function cleanSellerText(text: string | undefined, marketplace: Marketpla
   return /[\p{L}\p{N}\p{S}]/u.test(cleanText) ? cleanText : '';
 }
 
-/** Joins the lines of a typed list into one line. */
+/** Joins the lines of a typed list into one line, of at most `MAX_FACT_LENGTH` characters. */
 export function joinLines(text: string, separator: string): string {
-  return text
+  const lines = text
     .replace(/^[-*•] /gm, '')
     .replace(/(?<=[.,;:!?。、])\n/g, ' ')
-    .replace(/\n/g, separator);
+    .split('\n');
+  const line = lines.join(separator);
+  return line.length <= MAX_FACT_LENGTH ? line : lines.join(separator.charAt(0));
 }

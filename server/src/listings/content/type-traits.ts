@@ -15,7 +15,7 @@ export interface TypeTraits {
   author: 'author' | 'artist';
   operation: Operation;
   /**
-   * `ignored`: the color in the photo is only that of the cover, the box or the finish.
+   * `ignored`: the color in the photo is only that of the cover or the packaging.
    * `metallic`: "gold" or "silver" beside the name would be read as the metal.
    */
   color: 'stated' | 'ignored' | 'metallic';
@@ -90,7 +90,7 @@ const GROUP_TRAITS: Record<TypeGroup, TypeTraits> = {
   phone: HANDHELD,
   tablet: HANDHELD,
   computer: GOODS,
-  computer_part: { ...GOODS, color: 'ignored' },
+  computer_part: GOODS,
   peripheral: GOODS,
   display: { ...GOODS, size: 'screenSize' },
   audio: GOODS,
@@ -157,7 +157,7 @@ const GROUP_TRAITS: Record<TypeGroup, TypeTraits> = {
 
   string_instrument: { ...INSTRUMENT, topic: 'neck' },
   keyboard_instrument: INSTRUMENT,
-  wind_instrument: { ...INSTRUMENT, color: 'ignored' },
+  wind_instrument: { ...INSTRUMENT, color: 'metallic' },
   percussion: INSTRUMENT,
   music_electronics: GOODS,
   music_accessory: GOODS,
@@ -170,6 +170,7 @@ const TYPE_TRAITS: Record<string, Partial<TypeTraits>> = {
   body_mist: { color: 'ignored' },
   skin_care: { color: 'ignored' },
   hair_care: { color: 'ignored' },
+  lego_set: { isKnownByModel: true },
   feature_phone: { isKnownByModel: false },
   loose_gemstone: { usage: 'displayed', topic: 'closeUps' },
   kids_bike: { size: 'objectSize' },

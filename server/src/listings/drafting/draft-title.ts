@@ -1,6 +1,5 @@
 import type { FactKey } from '@tagworth/contract';
 import { type DraftNode, joinNodes, type OptionalPhrase, RANKS } from '../draft';
-import { containsWords } from '../text-matching';
 import type { NamePart } from '../wording/wording';
 import { findSynonym } from './search-terms';
 import type { SentenceBuilder } from './sentence-builder';
@@ -77,7 +76,7 @@ function createNameNodes(
 export function draftTitle(builder: SentenceBuilder, details: WordedDetail[]): DraftNode {
   const { content, format, name, style, wording } = builder;
   const { model, author, platform } = name.parts;
-  const { order } = wording.names;
+  const { order } = name;
   const isTitled = content.namedBy === 'title';
   const [afterName, betweenFacts] = wording.punctuation.titleSeparators ?? format.titleSeparators;
   const hasSeparators = afterName !== ' ';
@@ -87,7 +86,7 @@ export function draftTitle(builder: SentenceBuilder, details: WordedDetail[]): D
   const getNodes = (parts: NamePart[]) => parts.map(part => nameNodes[part] ?? '');
   const productName = joinNodes(' ', getNodes(order));
   const authorText = author && builder.fillTemplate(wording.title.author, { author });
-  const showsSynonym = style === 'seo' && format.expectsFullTable && !isTitled && !author;
+  const showsSynonym = style === 'seo' && format.isSearchDriven && !isTitled && !author;
   const synonym = showsSynonym ? content.modelAbbreviation || findSynonym(builder) : '';
 
   const heading = joinNodes(hasSeparators ? ' / ' : ' ', [
@@ -106,7 +105,10 @@ export function draftTitle(builder: SentenceBuilder, details: WordedDetail[]): D
     : createPhrase(builder, getConditionKeyword(builder, isBare), RANKS.conditionKeyword);
 
   // Without a dash, "Lamp Good Condition" would run together.
-  const needsDash = !hasSeparators && !wording.punctuation.titleSeparators && style !== 'seo';
+  const needsDash =
+    !hasSeparators &&
+    !wording.punctuation.titleSeparators &&
+    (style !== 'seo' || trailingDetails.length === 0);
   const title = needsDash
     ? joinNodes(' - ', [joinNodes(' ', [heading, ...facts]), condition])
     : joinNodes(afterName, [heading, joinNodes(betweenFacts, [...facts, condition])]);

@@ -3,28 +3,37 @@ import type { SentenceBuilder } from './sentence-builder';
 import { wordInvitation, wordTerms } from './word-closing';
 import { addWorking, hasSevereDefect, wordCondition } from './word-condition';
 import type { WordedDetail } from './word-details';
-import { partitionDetails, wordItemUnlessInTitle, wordSummary } from './word-item';
+import { countFacts, partitionDetails, wordItemUnlessInTitle, wordSummary } from './word-item';
 
 /** With this many facts there is enough to say without repeating the title. */
-const MIN_FACTS_TO_RELY_ON_TITLE = 4;
+const MIN_FACTS_TO_RELY_ON_TITLE = { casual: 4, formal: 5 };
 
-function canRelyOnTitle({ content, format }: SentenceBuilder, details: WordedDetail[]): boolean {
-  if (format.showsTitleInline || format.isFormal) {
-    return !format.isFormal;
+function canRelyOnTitle(
+  { content, format, wording }: SentenceBuilder,
+  details: WordedDetail[],
+): boolean {
+  if (format.showsTitleInline) {
+    return true;
   }
-  const facts = [...details, content.operation, content.fault, content.flaws].filter(Boolean);
+  const minFactCount = MIN_FACTS_TO_RELY_ON_TITLE[format.isFormal ? 'formal' : 'casual'];
+
   // "From 2019, like new" reads well without the name. "Leather upper, like new" does not.
   const needsName = partitionDetails(details, false).itemDetails.some(
     ({ factKey, keyword }) => !keyword && factKey !== 'year',
   );
-  return facts.length >= MIN_FACTS_TO_RELY_ON_TITLE && !needsName;
+  const priceStatesCount = content.quantity > 1 && wording.names.setPrice.includes('{count}');
+  return (countFacts(content) >= minFactCount || priceStatesCount) && !needsName;
 }
 
 function wordBody(builder: SentenceBuilder, details: WordedDetail[]): DraftNode {
   const { fastSale, premium, punctuation } = builder.wording;
   const reliesOnTitle = canRelyOnTitle(builder, details);
   const { itemDetails, detailSentences } = partitionDetails(details, reliesOnTitle);
-  const style = builder.format.isFormal ? premium : fastSale;
+  // A perfume, a bra or a book is never "in good shape".
+  const isFormal =
+    builder.format.isFormal ||
+    ['cosmetics', 'underwear', 'activewear', 'book'].includes(builder.content.type.group);
+  const style = isFormal ? premium : fastSale;
   const { phrase, sentences } = wordCondition(builder, style);
   const condition = addWorking(builder, fastSale, phrase);
   if (!reliesOnTitle) {

@@ -1,5 +1,6 @@
 import type { FactKey, Language } from '@tagworth/contract';
 import type { TypeNoun } from '../../catalog/catalog-rows';
+import { tokenizeText } from '../../catalog/normalize-text';
 import type { ListingContent } from '../content/listing-content';
 import { containsWords } from '../text-matching';
 import { findPluralNoun } from '../wording/plural-nouns';
@@ -13,6 +14,7 @@ export interface ItemName {
   noun: TypeNoun;
   /** A part is empty when another one already contains it. */
   parts: Record<'brand' | 'model' | 'type', string> & NameFacts;
+  order: NamePart[];
   /** The name for a sentence: "black Nike Air Max 90 sneakers". */
   fullName: string;
   /** The facts that `fullName` states. */
@@ -49,8 +51,11 @@ function getTypePart(
       platform !== '' || content.hasGenericType || (author !== '' && type.id === 'book');
     return isImplied && quantity === 1 ? '' : typeName;
   }
-  // "Detroit Jacket" needs no "work jacket" after it.
-  const modelNamesType = containsWords(model, typeName.split(' ').at(-1) ?? '');
+  // "Detroit Jacket" needs no "work jacket" after it, nor "Lounge Chair" an "armchair".
+  const lastTypeWord = tokenizeText(typeName).at(-1) ?? '';
+  const modelNamesType = tokenizeText(model).some(
+    word => word === lastTypeWord || (word.length > 4 && lastTypeWord.endsWith(word)),
+  );
   return modelNamesType || (namedBy === 'model' && quantity === 1) ? '' : typeName;
 }
 
@@ -94,6 +99,8 @@ export function createItemName(
   const parts = getNameParts(content, noun, facts, language);
   const { color, year, author, platform } = parts;
   const isTitled = content.namedBy === 'title';
+  // Sellers quote a book's title, but not a game's or a numbered issue's.
+  const isQuoted = isTitled && content.type.group === 'book' && !/\d/.test(parts.model);
 
   /** Returns `name` unchanged when a value in `slots` is empty. */
   function extendName(name: string, template: Template, slots: Slots): string {
@@ -103,10 +110,11 @@ export function createItemName(
 
   const orderedParts: Partial<Record<NamePart, string>> = {
     ...parts,
-    model: extendName(parts.model, names.quoted, { title: isTitled ? parts.model : '' }),
+    model: extendName(parts.model, names.quoted, { title: isQuoted ? parts.model : '' }),
     color: '',
   };
-  const productName = names.order
+  const order = (isTitled && names.titledOrder) || names.order;
+  const productName = order
     .map(part => orderedParts[part] ?? '')
     .filter(Boolean)
     .reduce((text, part) => joinNameParts(text, part, language), '');
@@ -115,13 +123,22 @@ export function createItemName(
   name = extendName(name, names.vintage ?? '', { year });
   name = extendName(name, /^[AEIOUÉ]/.test(author) ? authoredBeforeVowel : authored, { author });
   name = extendName(name, names.forPlatform, { platform });
-  name = extendName(name, content.quantity === 2 && !content.type.nouns.en.isPlural ? pair : set, {
-    count: content.quantity > 1 ? `${content.quantity}` : '',
-  });
+  name = extendName(
+    name,
+    content.quantity === 2 &&
+      content.type.category === 'home_furniture' &&
+      !content.type.nouns.en.isPlural
+      ? pair
+      : set,
+    {
+      count: content.quantity > 1 ? `${content.quantity}` : '',
+    },
+  );
 
   return {
     noun,
     parts,
+    order,
     fullName: name,
     factKeys: NAME_FACT_KEYS.filter(factKey => facts[factKey]),
     canFollowArticle: !isTitled && content.quantity === 1 && !/^the /i.test(name),

@@ -2,6 +2,7 @@ import { type FactKey, isColor, type Language } from '@tagworth/contract';
 import type { TypeNoun } from '../../catalog/catalog-rows';
 import { tokenizeText } from '../../catalog/normalize-text';
 import type { Detail, ListingContent } from '../content/listing-content';
+import { containsWords } from '../text-matching';
 import type { Wording } from '../wording/wording';
 import { lowercaseFirstLetter } from './letter-case';
 import { renderTemplate } from './template';
@@ -18,12 +19,12 @@ export interface NameContext {
 
 const MATERIAL_IN_TYPE_NAME =
   /\b(cashmere|denim|flannel|fleece|fur|glass|gold|iron|leather|pearl|silk|silver|stoneware|vinyl)\b/i;
-const WOOD = /^(ash|birch|cedar|cherry|maple|oak|pine|walnut)\b/;
+const WOOD_SPECIES = /^(white|red|black|yellow) (ash|birch|cedar|cherry|maple|oak|pine|walnut)\b/i;
 
-/** Whether a typed material can be part of a name or a title: "wool", but not "glass top, metal legs". */
-export function isShortMaterial(text: string, { grammar }: Wording): boolean {
-  return (grammar.modifierPattern ?? /^[^\s,]+( [^\s,]+)?$/).test(text);
-}
+/** One or two words: "solid oak", but not "glass top, metal legs". */
+export const SHORT_PHRASE = /^[^\s,]+( [^\s,]+)?$/;
+/** A color before these nouns would read as a skin color. */
+const PERSON_IN_TYPE_NAME = /^(child|baby|kids)|\bdoll$/i;
 
 function findPhrase({ content }: NameContext, factKey: FactKey): Detail | undefined {
   return content.details.find(detail => detail.factKey === factKey && detail.isPhrase);
@@ -50,13 +51,20 @@ function getMetal(context: NameContext): string {
   return followsName ? '' : renderPart(context, metals[detail.metal]);
 }
 
-function getMaterial(context: NameContext): string {
+function getMaterial(context: NameContext, color: string): string {
   const { content, wording } = context;
   const text = findText(context, 'material');
   const hasOtherMaterial =
     findPhrase(context, 'metal') || MATERIAL_IN_TYPE_NAME.test(content.type.names.en);
-  const fitsName = wording.names.order.includes('material') && isShortMaterial(text, wording);
-  if (!fitsName || content.model || hasOtherMaterial) {
+  const fitsName =
+    wording.names.order.includes('material') &&
+    (wording.grammar.modifierPattern ?? SHORT_PHRASE).test(text);
+  // "Beige IKEA walnut veneer cabinet" stacks too many words, and "white pine" is a species.
+  const crowdsColor =
+    wording.grammar.modifierPattern &&
+    color &&
+    ((content.brand && text.includes(' ')) || WOOD_SPECIES.test(`${color} ${text}`));
+  if (!fitsName || content.model || hasOtherMaterial || crowdsColor) {
     return '';
   }
   return renderPart(
@@ -66,19 +74,20 @@ function getMaterial(context: NameContext): string {
   );
 }
 
-function getColor(context: NameContext, material: string): string {
+function getColor(context: NameContext): string {
   const { content, wording } = context;
   const { modifierPattern } = wording.grammar;
-  // "Gray Blue Yeti" would read as two colors.
-  const hasOtherColor = tokenizeText(`${content.brand} ${content.model}`).some(isColor);
-  // "Beige Loft cotton top" stacks too many words, and "white pine" is a species.
-  const crowdsMaterial = modifierPattern && material && (content.brand || WOOD.test(material));
-  if (hasOtherColor || crowdsMaterial) {
-    return '';
-  }
+  // "Gray Blue Yeti" would read as two colors, and "red The North Face" is not English.
+  const [firstWord = ''] = tokenizeText(`${content.brand} ${content.model}`);
   const detail = findPhrase(context, 'color');
   if (detail?.source === 'color') {
-    return renderPart(context, wording.colors[detail.color]);
+    const isAmbiguous =
+      detail.isMetallic ||
+      isColor(firstWord) ||
+      firstWord === 'the' ||
+      PERSON_IN_TYPE_NAME.test(content.type.names.en) ||
+      containsWords(content.brand, detail.color);
+    return isAmbiguous ? '' : renderPart(context, wording.colors[detail.color]);
   }
   const text = findText(context, 'color');
   return !content.brand && modifierPattern?.test(text) ? renderPart(context, '{value}', text) : '';
@@ -87,14 +96,14 @@ function getColor(context: NameContext, material: string): string {
 /** The facts that read as part of the item's name. The others are empty. */
 export function getNameFacts(context: NameContext): NameFacts {
   const { content, wording } = context;
-  const material = getMaterial(context);
+  const color = getColor(context);
   const namesEra = content.isVintage && content.namedBy !== 'title' && wording.names.vintage;
   return {
     author: findText(context, 'author'),
     platform: findText(context, 'platform'),
     year: namesEra ? findText(context, 'year') : '',
-    color: getColor(context, material),
+    color,
     metal: getMetal(context),
-    material,
+    material: getMaterial(context, color),
   };
 }

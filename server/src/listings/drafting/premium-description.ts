@@ -1,7 +1,7 @@
 import { type DraftNode, joinNodes } from '../draft';
 import type { Template } from '../wording/wording';
 import type { SentenceBuilder } from './sentence-builder';
-import { wordInvitation, wordTerms } from './word-closing';
+import { addOfferTerm, wordInvitation, wordTerms } from './word-closing';
 import { wordCondition, type WordedCondition } from './word-condition';
 import type { WordedDetail } from './word-details';
 import { describeItem, partitionDetails, wordItemUnlessInTitle } from './word-item';
@@ -22,7 +22,7 @@ function wordIntro(
   if (format.showsTitleInline) {
     return builder.joinSentences([
       wordItemUnlessInTitle(builder, details),
-      builder.finishSentence(isGradeOnly ? phrase : conditionSentence),
+      builder.finishSentence(content.operation ? conditionSentence : phrase),
     ]);
   }
 
@@ -45,21 +45,15 @@ function wordIntro(
   return shortIntro || builder.selectSentence(premium.detailedIntros, slots);
 }
 
-/** An unpriced listing has no price sentence to vary, so Regenerate varies its topic instead. */
-function selectTopic(builder: SentenceBuilder): string {
-  const { content, priceText, wording } = builder;
-  const { photos, closeUps, details } = wording.topics;
-  const topic = wording.topics[content.topic];
-  return priceText ? topic : builder.selectPhrase([...new Set([topic, photos, closeUps, details])]);
-}
+/** Offers what a buyer of this kind of item would ask for. */
+function wordOffer(builder: SentenceBuilder): DraftNode {
+  const { content, priceText, voice } = builder;
+  const { topics } = builder.wording;
 
-function wordPrice(builder: SentenceBuilder): string {
-  const { offerTerm } = builder.content;
-  const { prices, priceTerms } = builder.wording.premium;
-  const sentence = builder.selectPhrase(prices);
-  return sentence && offerTerm
-    ? builder.fillSentence(priceTerms[offerTerm], { sentence })
-    : builder.finishSentence(sentence);
+  const topic = topics[content.topic];
+  // An unpriced listing has no price sentence to vary, so Regenerate varies its topic instead.
+  const options = priceText ? [topic] : [topic, topics.photos, topics.closeUps, topics.details];
+  return wordInvitation(builder, voice.premium, builder.selectOption([...new Set(options)]));
 }
 
 /** A paragraph of full sentences about the item, then the price with the seller's terms. */
@@ -67,7 +61,7 @@ export function draftPremiumDescription(
   builder: SentenceBuilder,
   details: WordedDetail[],
 ): DraftNode {
-  const { content, format, priceText, voice, wording } = builder;
+  const { content, format, priceText, wording } = builder;
   const { itemDetails, detailSentences } = partitionDetails(details, !!format.showsTitleInline);
   const condition = wordCondition(builder, wording.premium);
 
@@ -75,10 +69,10 @@ export function draftPremiumDescription(
     wordIntro(builder, itemDetails, condition),
     ...condition.sentences,
     ...detailSentences,
-    wordInvitation(builder, voice.premium, selectTopic(builder)),
+    wordOffer(builder),
   ]);
   const saleParagraph = builder.joinSentences([
-    wordPrice(builder),
+    builder.finishSentence(addOfferTerm(builder, builder.selectPhrase(wording.premium.prices))),
     wordTerms(builder, [content.deliveryTerm, priceText ? null : content.offerTerm]),
   ]);
   return joinNodes('\n\n', [itemParagraph, saleParagraph]);

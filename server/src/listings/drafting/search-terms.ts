@@ -1,8 +1,15 @@
-import type { FactKey } from '@tagworth/contract';
+import type { Category, FactKey } from '@tagworth/contract';
 import { createNameKey, tokenizeText } from '../../catalog/normalize-text';
 import type { NamePart } from '../wording/wording';
 import type { SentenceBuilder } from './sentence-builder';
 import type { WordedDetail } from './word-details';
+
+const CATEGORIES_SHOPPED_BY_LOOK: Category[] = [
+  'clothing',
+  'shoes',
+  'bags_accessories',
+  'home_furniture',
+];
 
 /** The catalog has synonyms in English only. */
 function getSynonyms({ content, language }: SentenceBuilder): string[] {
@@ -33,12 +40,21 @@ export function draftTags(builder: SentenceBuilder, details: WordedDetail[]): st
     return texts.every(Boolean) && new Set(words).size === words.length ? texts.join(' ') : '';
   }
 
+  const [, setNumber = '', setName = ''] = /^(\d{4,}) (.+)/.exec(model) ?? [];
+  const { order } = wording.names;
+  const isShoppedByLook = CATEGORIES_SHOPPED_BY_LOOK.includes(content.type.category);
+  const material = getKeyword('material').replace(/^100 ?% /, '');
   const tags = [
     namedBy === 'title' ? model : brand,
     name.parts.author,
     name.parts.platform,
-    // A bare model number ("501") is not a useful search term.
-    /\p{L}{3}/u.test(model) ? model : combineParts({ brand, model }),
+    // The product line: "Apple Watch".
+    namedBy === 'model' ? combineParts({ brand, model: /^\p{L}{4,}/u.exec(model)?.[0] ?? '' }) : '',
+    // A bare "501" or "Ultra" is not a useful search term.
+    /\p{L}{3}.* |\p{L}{6}| \p{L}{3}/u.test(model) ? model : combineParts({ brand, model }),
+    // "75375 Millennium Falcon" is searched for by either half.
+    combineParts({ brand, model: setNumber }),
+    setName,
     modelAbbreviation,
     type,
     ...getSynonyms(builder),
@@ -49,9 +65,11 @@ export function draftTags(builder: SentenceBuilder, details: WordedDetail[]): st
     combineParts({ brand, type }),
     namedBy === 'title' ? brand : combineParts({ brand, model }),
     isVintage ? builder.fillTemplate(wording.title.vintage).trim() : '',
-    wording.names.order.includes('color') ? combineParts({ color: getKeyword('color'), type }) : '',
+    isShoppedByLook && order.includes('color')
+      ? combineParts({ color: getKeyword('color'), type })
+      : '',
     combineParts({ metal: name.parts.metal, type }),
-    combineParts({ material: getKeyword('material').replace(/^100 ?% /, ''), type }),
+    order.includes('material') ? combineParts({ material, type }) : '',
   ];
   return (
     tags

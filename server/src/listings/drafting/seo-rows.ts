@@ -22,16 +22,28 @@ export function createIdentityRows(builder: SentenceBuilder): Row[] {
   }
   const synonym = findSynonym(builder);
   const typeName = grammar.typeNames?.[type.id] ?? type.names[language];
-  const hasTypeRow = !content.hasGenericType && (brand || model);
+
   return [
     { label: labels.brand, value: brand },
     { label: labels.model, value: model + (modelAbbreviation && ` (${modelAbbreviation})`) },
-    { label: labels.type, value: hasTypeRow ? typeName + (synonym && ` / ${synonym}`) : '' },
+    {
+      label: labels.type,
+      value:
+        content.hasGenericType || !builder.format.isSearchDriven
+          ? ''
+          : typeName + (synonym && ` / ${synonym}`),
+    },
   ].map(row => ({ ...row, rank: RANKS.synonym }));
 }
 
-export function createDetailRow({ language }: SentenceBuilder, detail: WordedDetail): Row {
+export function createDetailRow({ language, wording }: SentenceBuilder, detail: WordedDetail): Row {
   const value = capitalizeFirstLetter(detail.value, language);
+  const [, amount = '', adjective = ''] = /^([\d.]+ ?\S*) (\w+)$/.exec(value) ?? [];
+  const dimensionLabel =
+    detail.factKey === 'measurements' && wording.grammar.measurementLabels?.get(adjective);
+  if (dimensionLabel) {
+    return { label: dimensionLabel, value: amount, rank: detail.rank };
+  }
   // "Length 28 in" brings its own label.
   const [, label = detail.label, figure = value] =
     (detail.factKey === 'measurements' && /^(\p{L}[\p{L} ]{2,20}):? (\d[^,]*)$/u.exec(value)) || [];

@@ -26,16 +26,20 @@ export function getWarning(builder: SentenceBuilder): string {
 /** `isBare` is true for a title that has neither a model nor a fact after the name. */
 export function getConditionKeyword(builder: SentenceBuilder, isBare: boolean): string {
   const { content, format, style } = builder;
-  const { conditions } = builder.wording.title;
+  const { conditions, used = '' } = builder.wording.title;
   const { condition, damage, flaws } = content;
   const isSellingPoint = condition === 'new' || condition === 'like_new';
   // The title has no room for the flaw that would qualify the grade.
   const wouldOverstate = isSellingPoint ? damage || flaws : damage && condition === 'good';
   const isForbidden = condition === 'like_new' && format.forbidsLikeNewInTitle;
-  const isUseful = !format.showsTitleInline && (isSellingPoint || style === 'seo' || isBare);
-  return isUseful && !wouldOverstate && !isForbidden
-    ? builder.fillTemplate(conditions[condition])
-    : '';
+  const isUseful = style === 'seo' || (!format.omitsGradeFromTitle && (isSellingPoint || isBare));
+  if (!isUseful || wouldOverstate || format.showsTitleInline) {
+    return '';
+  }
+  if (isForbidden) {
+    return style === 'seo' ? used : '';
+  }
+  return builder.fillTemplate(conditions[condition]);
 }
 
 /** "Vintage 1978", only when the seller's year supports it; otherwise ''. */
@@ -71,8 +75,9 @@ export function selectTitleDetails(
   details: WordedDetail[],
 ): Record<'nameDetails' | 'trailingDetails', WordedDetail[]> {
   const { format, name, style } = builder;
-  const { brand, model, type } = name.parts;
-  const nameText = [getEraKeyword(builder, details), brand, model, type].join(' ');
+  const { model, type } = name.parts;
+  const nameText = [getEraKeyword(builder, details), model, type].join(' ');
+  const isRepeated = ({ keyword }: WordedDetail) => containsWords(nameText, keyword);
   const isMinor = ({ factKey, rank }: WordedDetail) =>
     style === 'premium' &&
     !format.showsTitleInline &&
@@ -80,9 +85,7 @@ export function selectTitleDetails(
     rank !== RANKS.essentialFact;
   const candidates = format.titleFacts
     .flatMap(factKey => details.filter(detail => detail.factKey === factKey))
-    .filter(
-      detail => detail.keyword && !containsWords(nameText, detail.keyword) && !isMinor(detail),
-    );
+    .filter(detail => detail.keyword && !isRepeated(detail) && !isMinor(detail));
 
   return {
     nameDetails: candidates.filter(detail => belongsInName(builder, detail)),

@@ -26,3 +26,11 @@ export function wordTerms(builder: SentenceBuilder, terms: (Term | null)[]): Dra
   ];
   return builder.joinSentences(sentences.map(text => ({ text, rank: RANKS.terms })));
 }
+
+/** "$40, firm". Returns '' for an empty `priceText`. */
+export function addOfferTerm(builder: SentenceBuilder, priceText: string): string {
+  const { offerTerm } = builder.content;
+  return priceText && offerTerm
+    ? builder.fillTemplate(builder.wording.premium.priceTerms[offerTerm], { sentence: priceText })
+    : priceText;
+}

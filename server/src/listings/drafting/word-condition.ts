@@ -36,7 +36,10 @@ export function wordGrade(
     ? builder.fillTemplate(
         wording.cosmeticConditions[content.condition === 'good' ? 'good' : 'like_new'],
       )
-    : builder.selectPhrase(conditions[content.condition]);
+    : // Later alternatives can hedge ("overall"), which "no flaws" would contradict.
+      builder.selectPhrase(
+        conditions[content.condition].slice(0, content.hasNoFlaws ? 1 : undefined),
+      );
 }
 
 /** The damage seen in the photo. Empty when there is none, or the seller's own words name it. */
@@ -44,15 +47,11 @@ export function wordDamage({ content, wording }: SentenceBuilder): {
   name: string;
   phrase: string;
 } {
-  const [name, phrase] = content.damage ? wording.damages[content.damage] : ['', ''];
+  const [name, phrase, ...synonyms] = content.damage ? wording.damages[content.damage] : ['', ''];
   // "Shelf wear" covers "visible wear".
   const keyword = content.damage === 'wear' ? name.replace(/.* (?=\S{4})/, '') : name;
-  return mentionsPhrase(content.flaws, keyword) ? { name: '', phrase: '' } : { name, phrase };
-}
-
-function wordFault(builder: SentenceBuilder): string {
-  const { content, wording } = builder;
-  return content.fault ? builder.fillSentence(wording.faults[content.fault].sentence) : '';
+  const isNamed = [keyword, ...synonyms].some(term => mentionsPhrase(content.flaws, term));
+  return isNamed ? { name: '', phrase: '' } : { name, phrase };
 }
 
 /** Returns '' when no rule matches the seller's flaws. */
@@ -72,13 +71,15 @@ function wordFlawSentence(builder: SentenceBuilder): string {
   return builder.finishSentence(clause || (isSingleWord ? labeledFlaws : content.flaws));
 }
 
-export function wordCondition(builder: SentenceBuilder, style: ConditionWording): WordedCondition {
+function wordAppearance(builder: SentenceBuilder, style: ConditionWording): WordedCondition {
   const { content } = builder;
   const { grammar, punctuation } = builder.wording;
   const { conjunction, contrastSeparator, listSeparator } = punctuation;
   const grade = wordGrade(builder, style.conditions);
   const damage = wordDamage(builder).phrase;
-  const flawPhrase = applyFlawRules(builder, grammar.flawPhraseRules);
+  // A second sentence ("Not very noticeable") must not come to cover the damage too.
+  const canJoinList = !(damage && /[.!] \S/.test(content.flaws));
+  const flawPhrase = canJoinList ? applyFlawRules(builder, grammar.flawPhraseRules) : '';
   // A flaw is no contrast to a fair or poor grade.
   const takesClause = !flawPhrase && !damage && !(contrastSeparator && isWorn(content));
   const flawClause = takesClause ? applyFlawRules(builder, grammar.flawClauseRules) : '';
@@ -97,7 +98,32 @@ export function wordCondition(builder: SentenceBuilder, style: ConditionWording)
   return {
     phrase,
     isGradeOnly: !defects && !flawClause && !content.operation,
-    sentences: [wordFault(builder), flawPhrase || flawClause ? '' : wordFlawSentence(builder)],
+    sentences: flawPhrase || flawClause ? [] : [wordFlawSentence(builder)],
+  };
+}
+
+export function wordCondition(builder: SentenceBuilder, style: ConditionWording): WordedCondition {
+  const { content, wording } = builder;
+  const appearance = wordAppearance(builder, style);
+  if (!content.fault) {
+    return appearance;
+  }
+  const fault = wording.faults[content.fault];
+  if ('sentence' in fault) {
+    return {
+      ...appearance,
+      sentences: [builder.fillSentence(fault.sentence), ...appearance.sentences],
+    };
+  }
+  const { predicate } = wording.premium.withPronoun ?? wording.premium;
+  const gradeSentence = builder.fillSentence(
+    builder.style === 'premium' ? predicate : '{condition}',
+    { condition: appearance.phrase },
+  );
+  return {
+    phrase: builder.fillTemplate(fault.phrase),
+    isGradeOnly: false,
+    sentences: [gradeSentence, ...appearance.sentences],
   };
 }
 

@@ -3,7 +3,7 @@ import type { Detail, TextDetailKind } from '../content/listing-content';
 import { RANKS } from '../draft';
 import { containsWords } from '../text-matching';
 import type { DetailWording } from '../wording/wording';
-import { isShortMaterial } from './name-facts';
+import { SHORT_PHRASE } from './name-facts';
 import { lowercaseFirstLetter } from './letter-case';
 import type { SentenceBuilder } from './sentence-builder';
 import { renderBaseForm } from './template';
@@ -35,8 +35,8 @@ const COMMON_NOUN_FACTS: FactKey[] = ['color', 'material', 'measurements', 'incl
 const NAMEABLE_FACTS: FactKey[] = ['color', 'material', 'storage', 'edition', 'year'];
 const MEASUREMENT =
   /\d ?(["”″']|(?:[mc]?[ml]|oz|in|inch|inches|ft|lbs?|kg|g|qt|zoll|person)\b|インチ|인치|英寸)/i;
-/** "32 in high", which can follow the item's name. */
-export const ADJECTIVE_MEASUREMENT = /^[^,]* (tall|high|long|wide|hoch|hoog)$/;
+/** "32 in high", which "measures" cannot precede. */
+const ADJECTIVE_MEASUREMENT = /^\d[^,]* (tall|high|long|wide|hoch|hoog)$/;
 const MAX_KEYWORD_LENGTH = 26;
 
 /** `inlineValue` is the value as it reads inside a sentence, or '' when it must follow its label. */
@@ -99,7 +99,7 @@ function getKeyword(builder: SentenceBuilder, kind: TextDetailKind, forms: Detai
     case 'dimensions':
       return /^\d/.test(value) && !ADJECTIVE_MEASUREMENT.test(value) ? keyword : '';
     case 'material':
-      if (!phrase || !isShortMaterial(value, wording)) {
+      if (!phrase || !SHORT_PHRASE.test(value)) {
         return '';
       }
       return wording.names.order.includes('material') ? phrase : keyword;
@@ -133,7 +133,13 @@ function createTextForms(builder: SentenceBuilder, detail: TextDetail): DetailFo
     (detail.kind === 'included' && grammar.addArticle?.(casedValue)) || casedValue;
   const forms = createForms(
     builder,
-    describesItself ? { label, phrase: '{value}' } : detailWording,
+    describesItself
+      ? {
+          label,
+          phrase: '{value}',
+          sentence: ADJECTIVE_MEASUREMENT.test(value) ? grammar.adjectiveSentence : undefined,
+        }
+      : detailWording,
     value,
     detail.isPhrase ? inlineValue : '',
   );
@@ -150,15 +156,22 @@ function createDetailForms(builder: SentenceBuilder, detail: Detail): DetailForm
       return createTextForms(builder, detail);
     case 'color': {
       const value = renderBaseForm(colors[detail.color], grammar);
-      const forms = createForms(builder, details.color, value, detail.isPhrase ? value : '');
-      const agreesInTitle = detail.isPhrase && grammar.baseFormIndex === undefined;
+      if (detail.isMetallic) {
+        return {
+          ...createForms(builder, details.metallicColor ?? details.color, value, value),
+          keyword: '',
+        };
+      }
+      const forms = createForms(builder, details.color, value, value);
+      const agreesInTitle = grammar.baseFormIndex === undefined;
       return agreesInTitle
         ? { ...forms, keyword: builder.fillTemplate(colors[detail.color]) }
         : forms;
     }
     case 'metal': {
       const metal = builder.fillTemplate(builder.wording.metals[detail.metal]);
-      return createForms(builder, details.metal ?? { label: '' }, metal, metal);
+      const forms = createForms(builder, details.metal ?? { label: '' }, metal, metal);
+      return { ...forms, keyword: builder.name.parts.metal };
     }
     case 'status': {
       const status = statuses[detail.status];
@@ -169,7 +182,7 @@ function createDetailForms(builder: SentenceBuilder, detail: Detail): DetailForm
 }
 
 export function wordDetails(builder: SentenceBuilder): WordedDetail[] {
-  const { fullName, factKeys } = builder.name;
+  const { parts, factKeys } = builder.name;
   return builder.content.details.map((detail, index) => {
     const { factKey } = detail;
     const forms = createDetailForms(builder, detail);
@@ -182,7 +195,8 @@ export function wordDetails(builder: SentenceBuilder): WordedDetail[] {
       keyword: fitsTitle ? forms.keyword : '',
       isInName:
         factKeys.includes(factKey) ||
-        (NAMEABLE_FACTS.includes(factKey) && containsWords(fullName, forms.value)),
+        (NAMEABLE_FACTS.includes(factKey) &&
+          containsWords(`${parts.model} ${parts.type}`, forms.value)),
     };
   });
 }

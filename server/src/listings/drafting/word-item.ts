@@ -1,14 +1,15 @@
 import type { FactKey } from '@tagworth/contract';
+import type { ListingContent } from '../content/listing-content';
 import type { DraftNode, TitleDependentPhrase } from '../draft';
 import type { SentenceBuilder } from './sentence-builder';
-import { ADJECTIVE_MEASUREMENT, type WordedDetail } from './word-details';
+import type { WordedDetail } from './word-details';
 
 /** "With original box in good condition" would grade the box, so these get their own sentences. */
-const STANDALONE_FACTS: FactKey[] = ['included', 'measurements', 'isbn', 'barcode'];
+const STANDALONE_FACTS: FactKey[] = ['included', 'battery', 'measurements', 'isbn', 'barcode'];
 
 /**
  * Splits the facts outside the name into those that follow it and those that need a sentence.
- * With `reliesOnTitle`, a sentence is left out when the fitted title states its fact.
+ * With `reliesOnTitle`, measurements are left out when the fitted title states them.
  */
 export function partitionDetails(
   details: WordedDetail[],
@@ -16,13 +17,14 @@ export function partitionDetails(
 ): { itemDetails: WordedDetail[]; detailSentences: DraftNode[] } {
   const otherDetails = details.filter(detail => !detail.isInName);
   const itemDetails = otherDetails.filter(
-    ({ factKey, phrase }) =>
-      phrase && (!STANDALONE_FACTS.includes(factKey) || ADJECTIVE_MEASUREMENT.test(phrase)),
+    ({ factKey, phrase }) => phrase && !STANDALONE_FACTS.includes(factKey),
   );
   const detailSentences = otherDetails
     .filter(detail => !itemDetails.includes(detail))
-    .map(({ sentence: text, keyword, rank }) =>
-      reliesOnTitle && keyword ? { text, titleTexts: [keyword] } : { text, rank },
+    .map(({ factKey, sentence: text, keyword, rank }) =>
+      reliesOnTitle && keyword && factKey === 'measurements'
+        ? { text, titleTexts: [keyword] }
+        : { text, rank },
     );
   return { itemDetails, detailSentences };
 }
@@ -79,4 +81,8 @@ export function wordItemUnlessInTitle(
       content.quantity > 1 ? `${content.quantity}` : '',
     ],
   };
+}
+
+export function countFacts({ details, operation, fault, damage, flaws }: ListingContent): number {
+  return details.length + [operation, fault, damage, flaws].filter(Boolean).length;
 }

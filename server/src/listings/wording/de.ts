@@ -23,6 +23,7 @@ export const de: Wording = {
   punctuation: { ...LATIN_PUNCTUATION, conjunction: ' und ' },
   names: {
     order: ['set', 'vintage', 'brand', 'model', 'type', 'metal', 'material'],
+    titledOrder: ['set', 'vintage', 'brand', 'type', 'model'],
     colored: '{color} {name}',
     quoted: '„{title}“',
     authored: '{name} von {author}',
@@ -46,7 +47,7 @@ export const de: Wording = {
   labels: {
     brand: 'Marke',
     model: 'Modell',
-    type: 'Art',
+    type: 'Produktart',
     releaseYear: 'Erscheinungsjahr',
     condition: 'Zustand',
     flaws: 'Mängel',
@@ -72,7 +73,7 @@ export const de: Wording = {
     edition: { label: 'Ausgabe' },
     isbn: { label: 'ISBN', phrase: 'ISBN {value}' },
     barcode: { label: 'EAN', phrase: 'EAN {value}' },
-    included: { label: 'Zubehör', phrase: 'inkl. {value}', sentence: 'Inklusive {value}' },
+    included: { label: 'Mit dabei', phrase: 'inkl. {value}', sentence: 'Inklusive {value}' },
   },
   statuses: {
     unlocked: { label: 'SIM-Lock', value: 'nein', phrase: 'ohne SIM-Lock' },
@@ -99,7 +100,7 @@ export const de: Wording = {
   },
   metals: {
     base_metal: '(Modeschmuck)',
-    plated: '(Metall beschichtet)',
+    plated: 'aus beschichtetem Metall',
     silver: 'aus Silber',
     gold: 'aus Gold',
     platinum: 'aus Platin',
@@ -109,7 +110,7 @@ export const de: Wording = {
     cracked_screen: ['Display gesprungen', 'einen Sprung im Display'],
     crack: ['Sprung', 'einen Sprung'],
     stain: ['Fleck', 'einen Fleck'],
-    scuffs: ['Schrammen', 'Schrammen'],
+    scuffs: ['Abriebspuren', 'Abriebspuren'],
     tear: ['Riss', 'einen Riss'],
     rust: ['Rost', 'Roststellen'],
     wear: ['mit Gebrauchsspuren', 'Gebrauchsspuren'],
@@ -164,7 +165,7 @@ export const de: Wording = {
       fair: ['akzeptabler Zustand'],
       poor: ['in schlechtem Zustand'],
     },
-    defects: '{condition}, [hat|haben] {defects}',
+    defects: '{condition}. [Hat|Sie haben] {defects}',
     seePhotos: '{condition}, siehe Bilder',
     working: '{condition}. Voll funktionsfähig',
   },
@@ -172,7 +173,7 @@ export const de: Wording = {
     intros: [
       '{name} zu verkaufen',
       'Zu verkaufen: {name}',
-      'Zum Verkauf: {name}',
+      'Zum Verkauf [steht|stehen]: {name}',
       '[Zum Verkauf steht ein|Verkaufe eine|Verkaufe ein|Verkaufe] {noun}',
     ],
     conditions: {
@@ -183,7 +184,7 @@ export const de: Wording = {
       poor: ['schlecht'],
     },
     seePhotos: '{condition} (siehe Fotos)',
-    working: '{condition}, funktionsfähig',
+    working: '{condition} und voll funktionsfähig',
   },
   premium: {
     conditions: {
@@ -193,9 +194,9 @@ export const de: Wording = {
       fair: ['in akzeptablem Zustand'],
       poor: ['in schlechtem Zustand'],
     },
-    defects: '{condition}, [hat|haben] allerdings {defects}',
+    defects: '{condition} und [hat|haben] {defects}',
     seePhotos: '{condition} (siehe Fotos)',
-    working: '[Er|Sie|Es|Sie] [funktioniert|funktionieren] problemlos und [ist|sind] {condition}',
+    working: '[Er|Sie|Es|Sie] [ist|sind] {condition}. Alles funktioniert',
     predicate: '[Er|Sie|Es|Sie] [ist|sind] {condition}',
     intros: [
       '[Zum Verkauf steht ein|Verkaufe eine|Verkaufe ein|Verkaufe] {noun}. {Predicate}',
@@ -208,7 +209,12 @@ export const de: Wording = {
       '[Zum Verkauf steht ein|Verkaufe eine|Verkaufe ein|Verkaufe] {noun}. {Predicate}',
       '{name}. {Predicate}',
     ],
-    prices: ['Preis: {price}', '{price}', 'Abzugeben für {amount}', 'Mein Preis: {price}'],
+    prices: [
+      'Preis: {price}',
+      'Der Preis beträgt {price}',
+      'Abzugeben für {amount}',
+      'Preisvorstellung: {price}',
+    ],
     priceTerms: { welcome: '{sentence} (VB)', firm: '{sentence} (Festpreis)' },
   },
   voices: {
@@ -241,7 +247,7 @@ export const de: Wording = {
       premium: ['Frag gern, wenn du {topic} möchtest', '{topic} schicke ich dir gern'],
     },
     depop: {
-      fastSale: ['Bei Interesse DM', 'Fragen? Schick eine DM'],
+      fastSale: ['Bei Interesse DM', 'Bei Fragen schreib mir gern'],
       seo: ['Mehr Infos per DM', 'Fragen gern per DM'],
       premium: ['Schick mir eine DM, wenn du {topic} willst', '{topic} gern per DM'],
     },

@@ -12,11 +12,11 @@ export const en: Wording = {
     order: ['set', 'vintage', 'brand', 'model', 'color', 'metal', 'material', 'size', 'type'],
     colored: '{color} {name}',
     vintage: 'vintage {year} {name}',
-    quoted: '{title}',
+    quoted: '"{title}"',
     authored: '{name} by {author}',
     forPlatform: '{name} for {platform}',
     set: 'set of {count} {name}',
-    setPrice: '{amount} for all',
+    setPrice: '{amount} for all {count}',
     pair: 'pair of {name}',
     pairPrice: '{amount} for both',
   },
@@ -24,6 +24,7 @@ export const en: Wording = {
     set: 'set of {count}',
     vintage: 'vintage {year}',
     author: 'by {author}',
+    used: 'pre-owned',
     conditions: {
       new: 'new',
       like_new: 'like new',
@@ -47,7 +48,8 @@ export const en: Wording = {
     frameSize: { label: 'Frame size', phrase: 'size {value}' },
     screenSize: { label: 'Screen size', phrase: '{value} screen' },
     caseSize: { label: 'Case size', phrase: '{value} case' },
-    color: { label: 'Color', phrase: 'in {value}' },
+    color: { label: 'Color', phrase: '{value}' },
+    metallicColor: { label: 'Color', phrase: '{value} tone' },
     material: { label: 'Material', phrase: '{value}' },
     medium: { label: 'Medium', phrase: '{value}' },
     metal: { label: 'Material', phrase: 'in {value}' },
@@ -76,7 +78,7 @@ export const en: Wording = {
     isbn: { label: 'ISBN', phrase: 'ISBN {value}' },
     barcode: { label: 'Barcode', phrase: 'barcode {value}' },
     included: {
-      label: 'Includes',
+      label: 'Included',
       phrase: 'with {value}',
       sentence: '[Comes with|Includes] {value}',
     },
@@ -85,7 +87,12 @@ export const en: Wording = {
     unlocked: { label: 'Network', value: 'unlocked', phrase: 'unlocked' },
     locked: { label: 'Network', value: 'carrier locked', phrase: 'carrier locked' },
     withBattery: { label: 'Battery', value: 'included', phrase: 'battery included' },
-    withoutBattery: { label: 'Battery', value: 'not included', phrase: 'no battery' },
+    withoutBattery: {
+      label: 'Battery',
+      value: 'not included',
+      phrase: 'no battery',
+      sentence: 'Battery not included',
+    },
   },
   colors: {
     black: 'black',
@@ -118,20 +125,14 @@ export const en: Wording = {
     crack: ['crack', 'a crack'],
     stain: ['stain', 'a stain'],
     scuffs: ['scuffs', 'some scuffs'],
-    tear: ['tear', 'a tear'],
+    tear: ['tear', 'a tear', 'torn', 'rip'],
     rust: ['rust', 'rust'],
-    wear: ['with visible wear', 'some wear'],
+    wear: ['with visible wear', 'visible wear'],
   },
   noFlaws: { value: 'none', phrase: '{condition}, no flaws' },
   faults: {
-    partly: {
-      title: 'partially working',
-      sentence: "Please note that [it's|they're] only partially working",
-    },
-    no: {
-      title: 'for parts',
-      sentence: "[It's|They're] not in working order, so I'm selling [it|them] for parts or repair",
-    },
+    partly: { title: 'partially working', phrase: 'only partially working' },
+    no: { title: 'for parts', phrase: 'not working, for parts or repair' },
   },
   cosmeticConditions: {
     like_new: 'in like-new cosmetic condition',
@@ -151,7 +152,7 @@ export const en: Wording = {
     details: 'more details',
     pages: 'photos of the pages',
     corners: 'close-ups of the corners',
-    neck: 'close-ups of the neck and body',
+    neck: 'close-ups of the neck',
   },
   terms: {
     pickup: 'Local pickup available',
@@ -166,7 +167,8 @@ export const en: Wording = {
     leads: [
       '{amount} for a quick sale',
       'Priced to sell at {price}',
-      '{price}, hoping to sell fast',
+      "{amount} and [it's|they're] yours",
+      'Selling for {price}',
       '{price}, priced to go',
     ],
     firmLeads: [
@@ -189,7 +191,7 @@ export const en: Wording = {
     },
     defects: '{condition} with {defects}',
     seePhotos: '{condition}, see pics',
-    working: '{condition}. [It|They] {works} well',
+    working: '{condition}. [It|They] {works} fine',
   },
   seo: {
     conditions: {
@@ -211,7 +213,7 @@ export const en: Wording = {
       poor: ['in poor condition'],
     },
     defects: '{condition}, with {defects}',
-    seePhotos: '{condition} (see pictures)',
+    seePhotos: '{condition} (see photos)',
     working: '{works} as [it|they] should and [is|are] {condition}',
     predicate: '[is|are] {condition}',
     withPronoun: {
@@ -227,14 +229,14 @@ export const en: Wording = {
     ebay: {
       fastSale: ['Buy now, or message me with any questions', 'Questions? Just send me a message'],
       seo: [
-        'Please review the photos and ask any questions before buying',
-        'See photos for details. Questions are welcome before you buy',
+        'Please review all pictures and ask any questions before buying',
+        'See pictures for details. Questions are welcome before you buy',
       ],
       premium: ['Happy to send {topic} on request', "Please get in touch if you'd like {topic}"],
     },
     facebook: {
       fastSale: ['Message me if you want [it|them]', "Message me if you're interested"],
-      seo: ['Send a message with any questions', 'Feel free to ask for more info'],
+      seo: ['Send a message with any questions', 'Feel free to message me for more info'],
       premium: ["Happy to send {topic} if you're interested", "Let me know if you'd like {topic}"],
     },
     poshmark: {
@@ -248,7 +250,7 @@ export const en: Wording = {
     mercari: {
       fastSale: ['Buy now or shoot me a message', 'Message me with any questions'],
       seo: [
-        'Please check the photos and ask any questions before purchasing',
+        'Please check the pictures and ask any questions before purchasing',
         'Any questions, please ask before purchasing',
       ],
       premium: [
@@ -258,25 +260,25 @@ export const en: Wording = {
     },
     vinted: {
       fastSale: ['Any questions, just ask', 'Interested? Just send a message'],
-      seo: ['Let me know if you need more info', 'Happy to answer questions'],
+      seo: ['Feel free to ask for more info', 'Happy to answer questions'],
       premium: ['Happy to send {topic}', "I can send {topic} if you'd like"],
     },
     depop: {
       fastSale: ['DM me if you want [it|them]', 'DM me with any questions'],
-      seo: ['DM for more info', 'Questions? Send a DM'],
+      seo: ['Feel free to DM for more info', 'Questions? Send a DM'],
       premium: ['DM me for {topic}', 'Just DM if you want {topic}'],
     },
     etsy: {
       fastSale: ['Drop me a line with any questions', 'Questions? Just drop me a line'],
       seo: [
-        'Please look through the photos, and send me a note with any questions',
+        'Please look through all pictures, and send me a note with any questions',
         'Please message me with any questions',
       ],
       premium: ['Feel free to message me for {topic}', "Please message me if you'd like {topic}"],
     },
     offerup: {
       fastSale: ['Message me to set up a time', 'Want [it|them]? Message me'],
-      seo: ['Message if interested', 'Message me with questions'],
+      seo: ['Interested? Send me a message', 'Feel free to message me with any questions'],
       premium: ['Let me know if you want {topic}', 'I can send {topic} if needed'],
     },
     craigslist: {

@@ -5,7 +5,7 @@ const MINOR_WORDS = new Set(['a', 'and', 'by', 'for', 'in', 'of', 'on', 'or', 't
 const DETERMINERS = 'an?|some|one|two|three|several|\\d+';
 const VERBS = "is|are|has|have|needs?|sticks?|wobbles?|doesn['’]t|don['’]t|won['’]t";
 /** The first sentence has no verb or negation, so it is a noun phrase. */
-const NO_VERB = `(?![^.]*\\b(${VERBS}|was|were|shows?|there|it|no|not|but)\\b)`;
+const NO_VERB = `(?![^.]*\\b(${VERBS}|was|were|shows?|see|there|it|no|not|but)\\b)`;
 const MODIFIERS = '((?!(on|in|at|and|with) )[a-z-]+ ){0,3}';
 const COUNTABLE_DEFECTS =
   'scratch|scuff|stain|mark|hole|dent|ding|chip|crack|tear|rip|ring|spot|crease|snag|nick|scrape|burn';
@@ -48,7 +48,7 @@ export const ENGLISH_GRAMMAR: Grammar = {
     /^(has|just|with)\b|\b(not?|without|comes?|complete|includ\w+|missing|only|present|sealed|is|are)\b/i,
   prepositionPattern: /^(in|from|with) /,
   modifierPattern: new RegExp(
-    `^(?!.*\\b(${PART_NOUNS}|with)\\b)(100% )?[a-z/-]+( and)?( [a-z-]+)?$`,
+    `^(?!.*\\b(${PART_NOUNS}|synthetic|with)\\b)(100% )?[a-z/-]+( and)?( [a-z-]+)?$`,
     'i',
   ),
   flawPhraseRules: [
@@ -81,6 +81,13 @@ export const ENGLISH_GRAMMAR: Grammar = {
     text
       .replace(/^(original|box|manual|instructions|charger|power (cable|cord)|remote)\b/, 'the $&')
       .replace(/^((gift|dust|carry|gig|hard|detachable|shoulder) \w+[^s ]|pouch|bulb)\b/, 'a $&'),
+  measurementLabels: new Map([
+    ['tall', 'Height'],
+    ['high', 'Height'],
+    ['long', 'Length'],
+    ['wide', 'Width'],
+  ]),
+  adjectiveSentence: "[It's|They're] {value}",
   pluralizeNoun,
   toTitleCase,
   typeNames: {

@@ -33,8 +33,8 @@ export const es: Wording = {
     conditions: {
       new: 'nuev[o|a|os|as]',
       like_new: 'como nuev[o|a|os|as]',
-      good: 'buen estado',
-      fair: 'estado aceptable',
+      good: 'en buen estado',
+      fair: 'en estado aceptable',
       poor: 'en mal estado',
     },
   },
@@ -73,7 +73,12 @@ export const es: Wording = {
     unlocked: { label: 'Operador', value: 'libre', phrase: 'libre' },
     locked: { label: 'Operador', value: 'bloqueado', phrase: 'con bloqueo de operador' },
     withBattery: { label: 'Batería', value: 'incluida', phrase: 'batería incluida' },
-    withoutBattery: { label: 'Batería', value: 'no incluida', phrase: 'sin batería' },
+    withoutBattery: {
+      label: 'Batería',
+      value: 'no incluida',
+      phrase: 'sin batería',
+      sentence: 'Se [vende|venden] sin batería',
+    },
   },
   colors: {
     black: 'negr[o|a|os|as]',
@@ -111,7 +116,10 @@ export const es: Wording = {
   },
   noFlaws: { value: 'ninguno', phrase: '{condition}, sin defectos' },
   faults: {
-    partly: { title: 'para reparar', sentence: 'Solo [funciona|funcionan] en parte' },
+    partly: {
+      title: '[funciona|funcionan] parcialmente',
+      sentence: 'Solo [funciona|funcionan] en parte',
+    },
     no: { title: 'para piezas', sentence: 'No [funciona|funcionan], para piezas o para reparar' },
   },
   cosmeticConditions: {
@@ -135,10 +143,10 @@ export const es: Wording = {
     neck: 'más fotos del mástil',
   },
   terms: {
-    pickup: 'Se puede recoger en mano',
-    pickupOnly: 'Solo recogida en mano',
+    pickup: 'Posible entrega en mano',
+    pickupOnly: 'Solo entrega en mano',
     shipping: 'Hago envíos',
-    pickupOrShipping: 'Recogida en mano o envío',
+    pickupOrShipping: 'Envío o entrega en mano',
     welcome: 'Escucho ofertas',
     firm: 'Precio no negociable',
   },
@@ -167,7 +175,7 @@ export const es: Wording = {
     working: '[funciona|funcionan] bien y [está|están] {condition}',
   },
   seo: {
-    intros: ['Se [vende|venden] {name}', 'En venta {name}', '{name} a la venta'],
+    intros: ['Se [vende|venden] {name}', 'En venta {name}', 'Vendo {name}'],
     usedIntros: [
       'Se [vende|venden] {name} de segunda mano',
       '{name} de segunda mano',
@@ -188,7 +196,7 @@ export const es: Wording = {
       new: ['nuev[o|a|os|as]', 'nuev[o|a|os|as] y {unused}'],
       like_new: ['como nuev[o|a|os|as]'],
       good: ['en buenas condiciones', 'en buen estado general'],
-      fair: ['en un estado aceptable'],
+      fair: ['en condiciones aceptables'],
       poor: ['en mal estado'],
     },
     defects: '{condition}, con {defects}',
@@ -210,7 +218,7 @@ export const es: Wording = {
       fastSale: ['Si tienes alguna duda, escríbeme', '¿Dudas? Mándame un mensaje'],
       seo: [
         'Consulta cualquier duda antes de comprar',
-        'Respondo a cualquier pregunta antes de la compra',
+        'Si tienes dudas, escríbeme antes de comprar',
       ],
       premium: [
         'Si necesitas {topic}, no dudes en consultarme',
@@ -218,15 +226,15 @@ export const es: Wording = {
       ],
     },
     facebook: {
-      fastSale: ['Si te interesa, escríbeme por privado', '¿Te interesa? Escríbeme'],
+      fastSale: ['Si te interesa[|n], escríbeme por privado', '¿Te interesa[|n]? Escríbeme'],
       seo: ['Para más información, mensaje privado', 'Más información por privado'],
       premium: [
-        'Si te interesa o quieres {topic}, mándame un mensaje',
+        'Si te interesa[|n] o quieres {topic}, mándame un mensaje',
         'Puedo pasarte {topic} por privado',
       ],
     },
     poshmark: {
-      fastSale: ['¡Cualquier duda, deja un comentario!', '¿Preguntas? ¡Comenta abajo!'],
+      fastSale: ['¡Cualquier duda, deja un comentario!', 'Si tienes dudas, déjame un comentario'],
       seo: ['Puedes preguntar en los comentarios', 'Respondo dudas en los comentarios'],
       premium: [
         'Deja un comentario si quieres {topic}',
@@ -234,7 +242,7 @@ export const es: Wording = {
       ],
     },
     mercari: {
-      fastSale: ['Si te interesa, dímelo', 'Cualquier duda, escríbeme'],
+      fastSale: ['Si te interesa[|n], dímelo', 'Cualquier duda, escríbeme'],
       seo: [
         'Pregunta lo que necesites antes de comprar',
         'Si tienes dudas, pregunta antes de comprar',
@@ -242,12 +250,12 @@ export const es: Wording = {
       premium: ['Si quieres {topic}, escríbeme', 'Consúltame si necesitas {topic}'],
     },
     vinted: {
-      fastSale: ['Cualquier duda, pregúntame', 'Si te interesa, dime'],
+      fastSale: ['Cualquier duda, pregúntame', 'Si te interesa[|n], dime'],
       seo: ['Pregunta sin compromiso', 'Respondo cualquier duda'],
       premium: ['Si quieres {topic}, dímelo', 'Pídeme {topic} sin compromiso'],
     },
     depop: {
-      fastSale: ['MD si te interesa', '¿Dudas? Mándame un MD'],
+      fastSale: ['MD si te interesa[|n]', '¿Dudas? Mándame un MD'],
       seo: ['Más info por MD', 'Dudas por MD'],
       premium: ['Escríbeme por MD si quieres {topic}', 'Pídeme {topic} por MD'],
     },
@@ -257,18 +265,18 @@ export const es: Wording = {
       premium: ['Si deseas {topic}, no dudes en escribirme', 'Si quieres, te mando {topic}'],
     },
     offerup: {
-      fastSale: ['Escríbeme y quedamos', 'Si te interesa, escríbeme'],
+      fastSale: ['Escríbeme y quedamos', 'Si te interesa[|n], escríbeme'],
       seo: ['Interesados, por mensaje', 'Más información por mensaje'],
       premium: ['Avísame si necesitas {topic}', 'Dime si quieres {topic}'],
     },
     craigslist: {
-      fastSale: ['Escríbeme y concretamos día y hora', 'Responde al anuncio si te interesa'],
+      fastSale: ['Escríbeme y concretamos día y hora', 'Responde al anuncio si te interesa[|n]'],
       seo: [
         'Para cualquier consulta, responde a este anuncio',
         'Interesados, responder a este anuncio',
       ],
       premium: [
-        'Si te interesa o necesitas {topic}, escríbeme',
+        'Si te interesa[|n] o necesitas {topic}, escríbeme',
         'Puedo enviar {topic} a quien le interese',
       ],
     },

@@ -15,7 +15,7 @@ export const fr: Wording = {
     ],
     addArticle: text => text.replace(/^(boîte|notice|facture|housse)\b/, 'la $&'),
     pluralizeNoun: pluralizeFrenchNoun,
-    typeNames: { vinyl_record: 'Vinyle' },
+    typeNames: { vinyl_record: 'Vinyle', fashion_doll: 'Poupée' },
   },
   punctuation: { ...LATIN_PUNCTUATION, labelSeparator: ' : ', conjunction: ' et ' },
   names: {
@@ -46,7 +46,7 @@ export const fr: Wording = {
     type: 'Type',
     releaseYear: 'Année de sortie',
     condition: 'État',
-    flaws: 'Défauts',
+    flaws: 'À noter',
     price: 'Prix',
   },
   details: {
@@ -70,7 +70,7 @@ export const fr: Wording = {
     edition: { label: 'Édition', phrase: 'édition {value}' },
     isbn: { label: 'ISBN', phrase: 'ISBN {value}' },
     barcode: { label: 'Code-barres' },
-    included: { label: 'Inclus', phrase: 'avec {value}', sentence: 'Vendu[|e|s|es] avec {value}' },
+    included: { label: 'Inclus', phrase: 'avec {value}', sentence: 'Fourni[|e|s|es] avec {value}' },
   },
   statuses: {
     unlocked: { label: 'Réseau', value: 'débloqué tout opérateur', phrase: 'débloqué' },
@@ -97,7 +97,7 @@ export const fr: Wording = {
   },
   metals: {
     base_metal: 'fantaisie',
-    plated: 'en plaqué',
+    plated: 'en métal plaqué',
     silver: 'en argent',
     gold: 'en or',
     platinum: 'en platine',
@@ -105,7 +105,7 @@ export const fr: Wording = {
   unused: {
     used: 'jamais utilisé[|e|s|es]',
     worn: 'jamais porté[|e|s|es]',
-    read: 'jamais lu[|e|s|es]',
+    read: 'jamais utilisé[|e|s|es]',
     played: 'jamais utilisé[|e|s|es]',
   },
   damages: {
@@ -117,10 +117,10 @@ export const fr: Wording = {
     rust: ['rouille', 'de la rouille'],
     wear: ["traces d'usure", "des traces d'usure"],
   },
-  noFlaws: { value: 'aucun', phrase: '{condition}, sans défaut' },
+  noFlaws: { value: 'aucun défaut', phrase: '{condition}, sans défaut' },
   faults: {
     partly: {
-      title: 'à réparer',
+      title: '[fonctionne|fonctionnent] en partie',
       sentence: "Attention, [il|elle|ils|elles] ne [fonctionne|fonctionnent] qu'en partie",
     },
     no: {
@@ -155,11 +155,7 @@ export const fr: Wording = {
   },
   followInvitation: 'Abonnez-vous pour voir mes prochaines annonces',
   fastSale: {
-    leads: [
-      '{price} pour une vente rapide',
-      'À saisir : {price}',
-      '{price}, vente rapide souhaitée',
-    ],
+    leads: ['{price} pour une vente rapide', 'À saisir : {price}', '{price}, à saisir'],
     leadsWithoutPrice: ['Vente rapide souhaitée', 'À saisir', "J'aimerais que ça parte vite"],
     conditions: {
       new: ['[neuf|neuve|neufs|neuves]', '[neuf|neuve|neufs|neuves], {unused}'],
@@ -190,7 +186,7 @@ export const fr: Wording = {
       new: ['[neuf|neuve|neufs|neuves]', '[neuf|neuve|neufs|neuves], {unused}'],
       like_new: ['comme [neuf|neuve|neufs|neuves]'],
       good: ['en bon état', 'en bon état général'],
-      fair: ['en état correct'],
+      fair: ['dans un état correct'],
       poor: ['en mauvais état'],
     },
     defects: '{condition}, avec {defects}',
@@ -198,19 +194,19 @@ export const fr: Wording = {
     working: '[Il|Elle|Ils|Elles] [est|sont] {condition}. Tout fonctionne',
     predicate: '[Il|Elle|Ils|Elles] [est|sont] {condition}',
     intros: [
-      'Je propose [un|une|des|des] {noun} {condition}',
+      'Je vends [un|une|des|des] {noun} {condition}',
       'Vends {name} {condition}',
       'Vends {name}. {Predicate}',
     ],
     detailedIntros: [
       'Vends {summary}',
-      'Je propose [un|une|des|des] {noun}. {Predicate}',
+      'Je vends [un|une|des|des] {noun}. {Predicate}',
       'Vends {name}. {Predicate}',
       '{name}. {Predicate}',
       'À vendre : {name}. {Predicate}',
     ],
-    prices: ['Prix : {price}', '{price}', 'Prix demandé : {price}'],
-    priceTerms: { welcome: '{sentence}, à débattre', firm: '{sentence}, ferme' },
+    prices: ['Prix : {price}', 'Prix souhaité : {price}', 'Prix demandé : {price}'],
+    priceTerms: { welcome: '{sentence}, à débattre', firm: '{sentence} (ferme)' },
   },
   voices: {
     ebay: {
@@ -220,7 +216,7 @@ export const fr: Wording = {
       ],
       seo: [
         "Merci de poser vos questions avant l'achat",
-        "Je réponds à toute question avant l'achat",
+        "N'hésitez pas à me contacter avant l'achat",
       ],
       premium: [
         "N'hésitez pas à me contacter si vous souhaitez {topic}",

@@ -14,7 +14,7 @@ export const it: Wording = {
       [/^(piccola |leggera )?(macchia|crepa|sbeccatura)\b/i, 'una {flaws}'],
       [/^(piccolo |leggero )?(graffio|segno|buco)\b/i, 'un {flaws}'],
     ],
-    typeNames: { costume: 'Costume di carnevale' },
+    typeNames: { feature_phone: 'Cellulare', costume: 'Costume di carnevale' },
   },
   punctuation: { ...LATIN_PUNCTUATION, conjunction: ' e ' },
   names: {
@@ -35,7 +35,7 @@ export const it: Wording = {
       like_new: 'come nuov[o|a|i|e]',
       good: 'buone condizioni',
       fair: 'discrete condizioni',
-      poor: 'rovinat[o|a|i|e]',
+      poor: 'in cattive condizioni',
     },
   },
   labels: {
@@ -71,7 +71,7 @@ export const it: Wording = {
     included: {
       label: 'In dotazione',
       phrase: 'con {value}',
-      sentence: 'Complet[o|a|i|e] di {value}',
+      sentence: 'Include {value}',
     },
   },
   statuses: {
@@ -121,7 +121,10 @@ export const it: Wording = {
   },
   noFlaws: { value: 'nessuno', phrase: '{condition}, senza difetti' },
   faults: {
-    partly: { title: 'da riparare', sentence: '[Funziona|Funzionano] solo in parte' },
+    partly: {
+      title: 'parzialmente funzionant[e|i]',
+      sentence: '[Funziona|Funzionano] solo in parte',
+    },
     no: { title: 'per ricambi', sentence: 'Non [funziona|funzionano], per ricambi o da riparare' },
   },
   cosmeticConditions: {
@@ -154,7 +157,7 @@ export const it: Wording = {
   },
   followInvitation: 'Seguimi per vedere i prossimi annunci',
   fastSale: {
-    leads: ['Solo {price}', 'Vendo a {price}', 'Occasione: {price}'],
+    leads: ['Solo {price}', 'Vendo a {price}', 'Cedo a {price}'],
     leadsWithoutPrice: [
       'Vorrei vendere in tempi brevi',
       'Da prendere al volo',
@@ -208,7 +211,7 @@ export const it: Wording = {
   },
   voices: {
     ebay: {
-      fastSale: ['Compra subito o scrivimi per qualsiasi dubbio', 'Domande? Mandami un messaggio'],
+      fastSale: ['Scrivimi per qualsiasi dubbio', 'Domande? Mandami un messaggio'],
       seo: [
         "Contattami per qualsiasi domanda prima dell'acquisto",
         "Rispondo volentieri a ogni domanda prima dell'acquisto",
@@ -228,7 +231,7 @@ export const it: Wording = {
     mercari: {
       fastSale: ['Acquista subito o scrivimi', 'Per qualsiasi dubbio, scrivimi'],
       seo: [
-        'Chiedi pure prima di acquistare',
+        'Per qualsiasi domanda, scrivimi pure',
         'Per qualsiasi dubbio, scrivimi prima di acquistare',
       ],
       premium: ['Scrivimi per {topic}', 'Se serve, posso aggiungere {topic}'],
@@ -244,7 +247,7 @@ export const it: Wording = {
       premium: ['Scrivimi in DM per {topic}', 'Se vuoi {topic}, mandami un DM'],
     },
     etsy: {
-      fastSale: ['Scrivimi per qualsiasi domanda', 'Domande? Scrivimi due righe'],
+      fastSale: ['Scrivimi per qualsiasi domanda', 'Per altre info scrivimi pure'],
       seo: ['Scrivimi per saperne di più', 'Ogni domanda è benvenuta'],
       premium: ['Scrivimi se desideri {topic}', 'Ti invio volentieri {topic}'],
     },

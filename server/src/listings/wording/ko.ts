@@ -13,7 +13,7 @@ export const ko: Wording = {
     order: ['vintage', 'brand', 'model', 'metal', 'type'],
     colored: '{name}({color})',
     quoted: '{title}',
-    authored: '{author} {name}',
+    authored: '{author}의 {name}',
     forPlatform: '{platform}용 {name}',
     sentence: '{name}입니다',
     set: '{name} {count}개 세트',
@@ -58,15 +58,25 @@ export const ko: Wording = {
     author: { label: '저자' },
     artist: { label: '아티스트' },
     edition: { label: '판본', phrase: '{value}' },
-    isbn: { label: 'ISBN', phrase: 'ISBN은 {value}', sentence: 'ISBN은 {value}입니다' },
+    isbn: { label: 'ISBN', phrase: 'ISBN: {value}' },
     barcode: { label: '바코드' },
     included: { label: '구성품', phrase: '{value} 포함', sentence: '{value} 같이 드립니다' },
   },
   statuses: {
     unlocked: { label: '통신사 잠금', value: '없음', phrase: '언락폰' },
     locked: { label: '통신사 잠금', value: '있음', phrase: '통신사 잠금 상태' },
-    withBattery: { label: '배터리', value: '포함', phrase: '배터리 포함' },
-    withoutBattery: { label: '배터리', value: '미포함', phrase: '배터리 미포함' },
+    withBattery: {
+      label: '배터리',
+      value: '포함',
+      phrase: '배터리 포함',
+      sentence: '배터리 포함입니다',
+    },
+    withoutBattery: {
+      label: '배터리',
+      value: '미포함',
+      phrase: '배터리 미포함',
+      sentence: '배터리는 미포함입니다',
+    },
   },
   colors: {
     black: '블랙',
@@ -188,8 +198,8 @@ export const ko: Wording = {
     ],
     prices: ['가격은 {price}입니다', '희망 가격은 {price}입니다', '판매가는 {price}입니다'],
     priceTerms: {
-      welcome: '{sentence}. 가격 제안도 받습니다',
-      firm: '{sentence}. 가격 조정은 어렵습니다',
+      welcome: '{sentence} (네고 가능)',
+      firm: '{sentence} (네고 불가)',
     },
   },
   voices: {
@@ -199,7 +209,7 @@ export const ko: Wording = {
       premium: ['{topic} 필요하시면 구매 전에 문의해 주세요', '{topic} 원하시면 말씀해 주세요'],
     },
     facebook: {
-      fastSale: ['관심 있으시면 메시지 주세요', '원하시면 바로 메시지 주세요'],
+      fastSale: ['관심 있으시면 메시지 주세요', '편하게 메시지 주세요'],
       seo: ['자세한 내용은 메시지로 문의해 주세요', '문의는 메시지로 부탁드립니다'],
       premium: [
         '{topic} 필요하시면 편하게 메시지 보내 주세요',

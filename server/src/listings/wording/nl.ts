@@ -13,11 +13,16 @@ export const nl: Wording = {
       [/^(?!.* (is|zijn|zit\w*|ontbre\w+)\b)(een|enkele|wat|lichte) /i, '{flaws}'],
       [/^(kleine? )?(vlek|kras|deuk|gaatje|barst|scheur)(t?je)?\b/i, 'een {flaws}'],
     ],
-    typeNames: { dress_shirt: 'Overhemd', wireless_earbuds: 'Oordopjes' },
+    typeNames: {
+      dress_shirt: 'Overhemd',
+      wireless_earbuds: 'Oordopjes',
+      cosmetic_bag: 'Make-uptasje',
+    },
   },
   punctuation: { ...LATIN_PUNCTUATION, conjunction: ' en ' },
   names: {
     order: ['set', 'vintage', 'metal', 'brand', 'model', 'type', 'material'],
+    titledOrder: ['set', 'vintage', 'brand', 'type', 'model'],
     colored: '{color} {name}',
     quoted: "'{title}'",
     authored: '{name} van {author}',
@@ -148,8 +153,8 @@ export const nl: Wording = {
       'Voor {amount} [is hij|is hij|is het|zijn ze] van jou',
 
       'Te koop voor {price}',
-      'Ik doe [hem|hem|het|ze] weg voor {price}',
-      '{price}, weg is weg',
+      'Over te nemen voor {price}',
+      'Voor {price} te koop',
     ],
     leadsWithoutPrice: ['[Moet|Moeten] snel weg', 'Weg is weg', 'Ik wil snel verkopen'],
     conditions: {
@@ -196,7 +201,7 @@ export const nl: Wording = {
       'Aangeboden: {name}. {Predicate}',
     ],
     prices: ['De prijs is {price}', 'Ik vraag {price}', 'Prijs: {price}'],
-    priceTerms: { welcome: '{sentence}, bieden mag', firm: '{sentence} (vaste prijs)' },
+    priceTerms: { welcome: '{sentence}, bieden mag', firm: '{sentence} (vast)' },
   },
   voices: {
     ebay: {

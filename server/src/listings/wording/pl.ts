@@ -50,7 +50,7 @@ export const pl: Wording = {
     screenSize: { label: 'Przekątna ekranu', phrase: 'ekran {value}' },
     caseSize: { label: 'Koperta', phrase: 'koperta {value}' },
     color: { label: 'Kolor', phrase: 'kolor {value}' },
-    material: { label: 'Materiał', sentence: 'Materiał to {value}' },
+    material: { label: 'Materiał' },
     medium: { label: 'Technika', phrase: '{value}' },
     measurements: { label: 'Wymiary', phrase: 'wymiary {value}' },
     dimensions: { label: 'Wymiary', phrase: 'wymiary {value}' },
@@ -112,7 +112,7 @@ export const pl: Wording = {
   },
   noFlaws: { value: 'brak', phrase: '{condition}, bez wad' },
   faults: {
-    partly: { title: 'do naprawy', sentence: '[Działa|Działają] tylko częściowo' },
+    partly: { title: 'częściowo sprawn[y|a|e|e]', sentence: '[Działa|Działają] tylko częściowo' },
     no: { title: 'na części', sentence: 'Nie [działa|działają], na części lub do naprawy' },
   },
   cosmeticConditions: { like_new: 'wizualnie jak now[y|a|e|e]', good: 'w dobrym stanie wizualnym' },
@@ -144,11 +144,15 @@ export const pl: Wording = {
   fastSale: {
     leads: [
       '{price}, zależy mi na szybkiej sprzedaży',
-      'Szybka sprzedaż: {price}',
+      'Sprzedam za {price}',
       'Do wzięcia za {amount}',
-      '{price}, pilnie sprzedam',
+      'Oddam za {price}',
     ],
-    leadsWithoutPrice: ['Zależy mi na szybkiej sprzedaży', 'Szybka sprzedaż', 'Pilnie sprzedam'],
+    leadsWithoutPrice: [
+      'Zależy mi na szybkiej sprzedaży',
+      'Chętnie sprzedam szybko',
+      'Pilnie sprzedam',
+    ],
     conditions: {
       new: ['now[y|a|e|e]', 'now[y|a|e|e], {unused}'],
       like_new: ['jak now[y|a|e|e]'],
@@ -197,10 +201,7 @@ export const pl: Wording = {
   voices: {
     ebay: {
       fastSale: ['Kup teraz albo napisz, jeśli masz pytania', 'W razie pytań proszę pisać'],
-      seo: [
-        'W razie pytań proszę o kontakt przed zakupem',
-        'Na pytania chętnie odpowiem przed zakupem',
-      ],
+      seo: ['W razie pytań proszę o kontakt przed zakupem', 'Zapraszam do kontaktu w razie pytań'],
       premium: ['Na życzenie doślę {topic}', 'W razie potrzeby prześlę {topic}'],
     },
     facebook: {
@@ -209,7 +210,7 @@ export const pl: Wording = {
       premium: ['Mogę podesłać {topic} na priv', 'Zainteresowanym chętnie prześlę {topic}'],
     },
     poshmark: {
-      fastSale: ['Pytania? Zostaw komentarz!', 'Daj znać w komentarzu!'],
+      fastSale: ['Pytania? Zostaw komentarz!', 'Masz pytania? Daj znać w komentarzu'],
       seo: ['Masz pytania? Napisz w komentarzu', 'Na pytania odpowiem w komentarzach'],
       premium: ['Na życzenie dodam {topic}', 'Chętnie dodam {topic}, wystarczy komentarz'],
     },
@@ -224,7 +225,7 @@ export const pl: Wording = {
       premium: ['Chętnie podeślę {topic}', 'Jeśli chcesz, podeślę {topic}'],
     },
     depop: {
-      fastSale: ['Chcesz? Pisz w DM', 'Pytania? Wyślij DM'],
+      fastSale: ['Chcesz? Pisz w DM', 'W razie pytań pisz na priv'],
       seo: ['Więcej info w DM', 'Pytania w DM'],
       premium: ['Mogę podesłać {topic} w DM', 'Napisz DM, to podeślę {topic}'],
     },

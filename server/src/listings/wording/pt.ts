@@ -16,7 +16,7 @@ export const pt: Wording = {
       ],
     ],
     pluralizeNoun: pluralizePortugueseNoun,
-    typeNames: { wristwatch: 'Relógio', hybrid_bike: 'Bicicleta híbrida' },
+    typeNames: { wristwatch: 'Relógio', fashion_doll: 'Boneca', hybrid_bike: 'Bicicleta híbrida' },
   },
   punctuation: { ...LATIN_PUNCTUATION, conjunction: ' e ' },
   names: {
@@ -70,7 +70,7 @@ export const pt: Wording = {
     edition: { label: 'Edição', phrase: 'edição {value}' },
     isbn: { label: 'ISBN', phrase: 'ISBN {value}' },
     barcode: { label: 'Código de barras' },
-    included: { label: 'Acompanha', phrase: 'com {value}', sentence: 'Acompanha {value}' },
+    included: { label: 'Inclui', phrase: 'com {value}', sentence: 'Acompanha {value}' },
   },
   statuses: {
     unlocked: { label: 'Operadora', value: 'desbloqueado', phrase: 'desbloqueado' },
@@ -122,7 +122,7 @@ export const pt: Wording = {
     partly: { title: 'com defeito', sentence: '[Funciona|Funcionam] só em parte' },
     no: {
       title: 'para retirada de peças',
-      sentence: 'Não [funciona|funcionam], para conserto ou retirada de peças',
+      sentence: 'Não [funciona|funcionam]. Vendo para conserto ou retirada de peças',
     },
   },
   cosmeticConditions: { like_new: 'em ótimo estado por fora', good: 'em bom estado por fora' },
@@ -163,7 +163,7 @@ export const pt: Wording = {
     },
     defects: '{condition}, com {defects}',
     seePhotos: '{condition}, veja as fotos',
-    working: 'funcionando e {condition}',
+    working: '{condition}. [Funciona|Funcionam] bem',
   },
   seo: {
     intros: ['{name} à venda', 'Vendo {name}', 'À venda: {name}'],
@@ -182,8 +182,8 @@ export const pt: Wording = {
       new: ['nov[o|a|os|as]', 'nov[o|a|os|as], {unused}'],
       like_new: ['em estado de nov[o|a|os|as]'],
       good: ['em boas condições', 'em bom estado de conservação'],
-      fair: ['em condições razoáveis'],
-      poor: ['em más condições'],
+      fair: ['em estado razoável'],
+      poor: ['em mau estado'],
     },
     defects: '{condition}, com {defects}',
     seePhotos: '{condition}, conforme as fotos',
@@ -197,12 +197,12 @@ export const pt: Wording = {
       '{name}. {Predicate}',
     ],
     prices: ['O valor é {price}', 'Estou pedindo {price}', 'O preço é {price}'],
-    priceTerms: { welcome: '{sentence}, e aceito propostas', firm: '{sentence}, sem negociação' },
+    priceTerms: { welcome: '{sentence} (aceito propostas)', firm: '{sentence}, sem negociação' },
   },
   voices: {
     ebay: {
       fastSale: ['Qualquer dúvida, é só mandar mensagem', 'Dúvidas? Mande uma mensagem'],
-      seo: ['Tire suas dúvidas antes de comprar', 'Respondo a qualquer dúvida antes da compra'],
+      seo: ['Tire suas dúvidas antes de comprar', 'Qualquer dúvida, pergunte antes de comprar'],
       premium: ['Se quiser {topic}, entre em contato', 'Posso enviar {topic}, é só avisar'],
     },
     facebook: {
@@ -217,7 +217,7 @@ export const pt: Wording = {
     },
     mercari: {
       fastSale: ['Pode comprar direto ou me chamar', 'Qualquer dúvida, me chama'],
-      seo: ['Pode tirar suas dúvidas antes de comprar', 'Qualquer dúvida, estou à disposição'],
+      seo: ['Pode tirar suas dúvidas antes de comprar', 'Qualquer dúvida, pode perguntar'],
       premium: ['Se quiser {topic}, é só avisar', 'Fico à disposição se quiser {topic}'],
     },
     vinted: {
@@ -236,7 +236,7 @@ export const pt: Wording = {
       premium: ['Escreva se quiser {topic}', 'Posso enviar {topic}, se quiser'],
     },
     offerup: {
-      fastSale: ['Me chama pra combinar', 'Quer? Me chama'],
+      fastSale: ['Me chama pra combinar', 'Se tiver interesse, me chama'],
       seo: ['Interessados, mandem mensagem', 'Mais informações por mensagem'],
       premium: ['Avise se quiser {topic}', 'Me chama se quiser {topic}'],
     },

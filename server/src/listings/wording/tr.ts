@@ -7,6 +7,7 @@ export const tr: Wording = {
     statementPattern:
       /^(sadece|yalnız)|yok|dahil|eksik|mevcut|birlikte| var| ile|s[ıiuü]z$|kutulu/i,
     flawClauseRules: [[/ (var|mevcut)\b/, '{flaws}']],
+    typeNames: { baseball_cap: 'Şapka' },
     priceFormats: { TRY: '{amount} TL' },
   },
   punctuation: { ...LATIN_PUNCTUATION, conjunction: ' ve ' },
@@ -37,7 +38,7 @@ export const tr: Wording = {
     model: 'Model',
     type: 'Tür',
     releaseYear: 'Çıkış yılı',
-    condition: 'Durumu',
+    condition: 'Durum',
     flaws: 'Kusur',
     price: 'Fiyat',
   },
@@ -62,7 +63,7 @@ export const tr: Wording = {
     edition: { label: 'Baskı' },
     isbn: { label: 'ISBN', phrase: 'ISBN {value}' },
     barcode: { label: 'Barkod' },
-    included: { label: 'İçerik', phrase: '{value} ile birlikte', sentence: '{value} mevcut' },
+    included: { label: 'Aksesuar', phrase: '{value} ile birlikte', sentence: '{value} mevcut' },
   },
   statuses: {
     unlocked: { label: 'Operatör kilidi', value: 'yok', phrase: 'tüm operatörlere açık' },
@@ -135,7 +136,7 @@ export const tr: Wording = {
     neck: 'sap ve gövde fotoğrafları',
   },
   terms: {
-    pickup: 'Elden teslim olur',
+    pickup: 'Elden teslim yapılabilir',
     pickupOnly: 'Sadece elden teslim',
     shipping: 'Kargo ile gönderebilirim',
     pickupOrShipping: 'Elden teslim veya kargo',
@@ -148,7 +149,7 @@ export const tr: Wording = {
       'Uygun fiyata satılık: {price}',
       'Sadece {amount}',
       'Hemen alana {price}',
-      '{price}, ilk yazan alır',
+      'Acil satılık, {price}',
     ],
     leadsWithoutPrice: ['Acil satılık', 'Hemen satmak istiyorum', 'İlk yazan alır'],
     conditions: {
@@ -160,7 +161,7 @@ export const tr: Wording = {
     },
     defects: '{condition}, {defects} var',
     seePhotos: '{condition}, fotoğrafları inceleyebilirsiniz',
-    working: '{condition}. Çalışır durumda',
+    working: '{condition}. Sorunsuz çalışıyor',
   },
   seo: {
     intros: ['Satılık {name}', '{name} satılık', '{name} satılıktır'],
@@ -200,13 +201,7 @@ export const tr: Wording = {
       'Satılık {summary}',
       '{bareName} satılıktır; {facts}. {Predicate}',
     ],
-    prices: [
-      'Fiyatı {amount}',
-      'Fiyat: {price}',
-      'Satış fiyatı {amount}',
-      'Fiyat {price}',
-      'Satış fiyatı: {price}',
-    ],
+    prices: ['Fiyatı {amount}', 'Fiyat: {price}', 'Fiyat {price}', 'Ürünün fiyatı {price}'],
     priceTerms: { welcome: '{sentence}, pazarlık payı var', firm: '{sentence}, pazarlık yok' },
   },
   voices: {
@@ -232,7 +227,10 @@ export const tr: Wording = {
       premium: ['{topic} için yorum bırakabilirsiniz', '{topic} için yorum yazmanız yeterli'],
     },
     mercari: {
-      fastSale: ['Direkt alabilir veya yazabilirsiniz', 'Sorunuz olursa yazabilirsiniz'],
+      fastSale: [
+        'Hemen satın alabilir, sorularınız için mesaj atabilirsiniz',
+        'Sorunuz olursa yazabilirsiniz',
+      ],
       seo: ['Sorularınız için mesaj atabilirsiniz', 'Detaylı bilgi için yazabilirsiniz'],
       premium: [
         '{topic} için satın almadan önce yazabilirsiniz',
@@ -255,7 +253,7 @@ export const tr: Wording = {
       premium: ['{topic} için yazabilirsiniz', '{topic} için mesaj bırakabilirsiniz'],
     },
     offerup: {
-      fastSale: ['Yazın, saat ayarlayalım', 'İsteyen yazsın'],
+      fastSale: ['İlgileniyorsanız mesaj atın', 'İlgilenenler yazabilir'],
       seo: ['İlgilenenler mesaj atabilir', 'Bilgi için mesaj atabilirsiniz'],
       premium: ['{topic} için haber vermeniz yeterli', '{topic} için mesaj atabilirsiniz'],
     },

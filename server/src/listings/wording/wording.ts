@@ -49,6 +49,10 @@ export interface Grammar {
   toTitleCase?: (text: string) => string;
   /** For an `included` fact: "the original box". */
   addArticle?: (text: string) => string;
+  /** The label for a measurement that ends in one of these words: "32 in high". */
+  measurementLabels?: Map<string, string>;
+  /** States such a measurement as a sentence. */
+  adjectiveSentence?: Template;
   /** Corrects the word order of a size's phrase. */
   reorderSize?: (phrase: string) => string;
   /** Replacements for catalog names that sellers do not use, by type ID. */
@@ -116,6 +120,8 @@ export interface Wording {
   names: {
     /** Parts that are not listed follow the name in a title. */
     order: NamePart[];
+    /** Replaces `order` for a book, a film or a record. */
+    titledOrder?: NamePart[];
     colored: Template;
     /** Takes `{year}`. Without it, the year follows the name. */
     vintage?: Template;
@@ -137,25 +143,28 @@ export interface Wording {
     vintage: Template;
     author: Template;
     conditions: Record<Condition, Template>;
+    /** The search word for a title that may not say "like new". */
+    used?: string;
   };
   labels: Record<
     'brand' | 'model' | 'type' | 'releaseYear' | 'condition' | 'flaws' | 'price',
     string
   >;
-  /** `shoeSize` defaults to `size`, and `decade` to `year`. */
+  /** `shoeSize` defaults to `size`, `decade` to `year` and `metallicColor` to `color`. */
   details: Record<Exclude<TextDetailKind, 'shoeSize' | 'decade'>, DetailWording> &
-    Partial<Record<TextDetailKind | 'metal', DetailWording>>;
+    Partial<Record<TextDetailKind | 'metal' | 'metallicColor', DetailWording>>;
   statuses: Record<Status, DetailWording & { value: string }>;
   colors: Record<Color, Template>;
   /** As a part of the item's name. */
   metals: Record<Metal, Template>;
   unused: Record<Exclude<Usage, 'displayed'>, Template>;
   operations?: Record<Operation, Template>;
-  /** `name` follows a label; `phrase` goes into a style's `defects`. */
-  damages: Record<Damage, [name: string, phrase: string]>;
+  /** `name` follows a label; `phrase` goes into a style's `defects`; `synonyms` are only matched. */
+  damages: Record<Damage, [name: string, phrase: string, ...synonyms: string[]]>;
   /** `value` follows the label; `phrase` extends `{condition}`. */
   noFlaws: { value: string; phrase: Template };
-  faults: Record<Fault, { title: Template; sentence: Template }>;
+  /** A `phrase` takes the grade's position, so that it comes first. A `sentence` follows the grade. */
+  faults: Record<Fault, { title: Template } & ({ phrase: Template } | { sentence: Template })>;
   /** Replace the condition when the grade is good or better but the item is faulty. */
   cosmeticConditions: Record<'like_new' | 'good', Template>;
   topics: Record<Topic, string>;
