@@ -102,7 +102,7 @@ export function createRepricedValuation(request: RepriceRequest): Valuation {
     condition: request.condition,
     quantity: request.quantity ?? VALUATION.quantity,
     facts: request.facts ?? VALUATION.facts,
-    sources: { ...VALUATION.sources, brand: 'seller', model: 'seller', condition: 'seller' },
+    sources: { itemType: 'seller', brand: 'seller', model: 'seller', condition: 'seller' },
   };
 }
 

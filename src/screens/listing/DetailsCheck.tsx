@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { DETAIL_FIELDS } from '@tagworth/contract';
 import CheckIcon from 'lucide-react-native/icons/check';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import { memo } from 'react';
@@ -9,9 +10,7 @@ import { ValuationErrorNotice } from '../../components/valuation';
 import { SPACING } from '../../config';
 import type { PricedItem } from '../../domain';
 import { useReprice, useRepriceSnackbar } from '../../hooks';
-import { selectIsOnline, useAppSelector } from '../../store';
-
-const CHECKED_FIELDS = ['brand', 'model', 'condition'] as const;
+import { selectIsOnline, selectLanguage, useAppSelector } from '../../store';
 
 /** Asks the seller to confirm the details that came from the photo. Hidden once they have. */
 export const DetailsCheck = memo(({ item }: { item: PricedItem }) => {
@@ -19,11 +18,17 @@ export const DetailsCheck = memo(({ item }: { item: PricedItem }) => {
   const navigation = useNavigation();
   const showRepriceSnackbar = useRepriceSnackbar();
   const isOnline = useAppSelector(selectIsOnline);
+  const language = useAppSelector(selectLanguage);
   const { mutate, error, isPending } = useReprice(item.id);
-  const { itemType, brand, model, condition, sources } = item.valuation;
-  const values = { brand, model, condition: t(`common:conditions.${condition}`) };
+  const { itemType, typeNames, brand, model, condition, sources } = item.valuation;
+  const values = {
+    itemType: typeNames[language],
+    brand,
+    model,
+    condition: t(`common:conditions.${condition}`),
+  };
 
-  if (CHECKED_FIELDS.every(field => sources[field] === 'seller')) {
+  if (DETAIL_FIELDS.every(field => sources[field] === 'seller')) {
     return null;
   }
   return (
@@ -32,7 +37,7 @@ export const DetailsCheck = memo(({ item }: { item: PricedItem }) => {
         {t('detailsCheck.title')}
       </AppText>
       <View style={styles.fields}>
-        {CHECKED_FIELDS.map(field => (
+        {DETAIL_FIELDS.map(field => (
           <View key={field} accessible style={styles.field}>
             <AppText variant="caption" color="inkMuted">
               {t(`common:details.${field}`)}

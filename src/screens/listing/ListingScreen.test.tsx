@@ -284,6 +284,11 @@ describe('copying', () => {
 });
 
 describe('checks before posting', () => {
+  test('shows the item type among the details to confirm', async () => {
+    await openListing();
+    expect(screen.getByText('Wristwatch')).toBeOnTheScreen();
+  });
+
   test('confirms the details from the photo with one tap', async () => {
     await openListing();
     await pressControl('Looks right');
