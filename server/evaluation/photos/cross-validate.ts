@@ -1,8 +1,8 @@
+import { maxBy } from 'es-toolkit';
+import { groupBy } from '../../src/common/grouping';
 import { identifyFromEvidence } from '../../src/identification/decision/identify-from-evidence';
 import type { Coefficients } from '../../src/identification/decision/coefficients';
 import type { Identification } from '../../src/identification/identification';
-import { findMaxBy } from '../../src/identification/math';
-import { groupBy } from '../../src/market/group-by';
 import { fitCoefficients } from './fitting/fit-coefficients';
 import type { LabelledPhoto } from './labelled-photos';
 
@@ -37,7 +37,7 @@ export function splitIntoFolds<Item>(items: Item[], getKey: (item: Item) => stri
     (left, right) => right.length - left.length,
   );
   for (const group of groups) {
-    findMaxBy(folds, fold => -fold.length)!.push(...group);
+    maxBy(folds, fold => -fold.length)!.push(...group);
   }
   return folds;
 }

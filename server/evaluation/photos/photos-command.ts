@@ -1,10 +1,10 @@
 import { CATEGORIES } from '@tagworth/contract';
 import { Command, Option } from 'commander';
 import { z } from 'zod';
+import { sumBy } from 'es-toolkit';
+import { groupBy } from '../../src/common/grouping';
 import { readDataRows } from '../../src/identification/data-files';
 import { readCoefficients } from '../../src/identification/decision/coefficients';
-import { sumBy } from '../../src/identification/math';
-import { groupBy } from '../../src/market/group-by';
 import { resolveUserPath } from '../../src/server-paths';
 import { crossValidate, identifyPhotos, type Outcome } from './cross-validate';
 import { readLabelledPhotos } from './labelled-photos';

@@ -1,10 +1,10 @@
 import { getConfidenceLevel, levelSchema } from '@tagworth/contract';
 import { Command } from 'commander';
+import { groupBy } from '../../src/common/grouping';
 import { Catalog } from '../../src/catalog/catalog';
 import { readCatalog } from '../../src/catalog/read-catalog';
 import { createCatalogMatchers } from '../../src/market/catalog-matchers';
 import { formatTable, type TableCell } from '../../src/market/commands/format-table';
-import { groupBy } from '../../src/market/group-by';
 import { formatMonth } from '../../src/market/guide/price-guide';
 import { resolveUserPath } from '../../src/server-paths';
 import { computePriceMetrics } from './price-metrics';

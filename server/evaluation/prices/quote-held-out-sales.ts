@@ -1,5 +1,5 @@
+import { takeFromEachGroup } from '../../src/common/grouping';
 import type { CatalogMatchers } from '../../src/market/catalog-matchers';
-import { takeFromEachGroup } from '../../src/market/collections';
 import {
   calibrateConfidence,
   measureHeldOutErrors,

@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { takeFromEachGroup } from '../../src/market/collections';
+import { takeFromEachGroup } from '../../src/common/grouping';
 import { readMarketFile } from '../../src/market/files/read-market-file';
 import { MAX_FITTED_RECORDS_PER_SOURCE } from '../../src/market/fitting/guide-fitter';
 import type { StoredRecord } from '../../src/market/record-matcher';

@@ -1,8 +1,6 @@
-export type Vector = ArrayLike<number>;
+import { sumBy } from 'es-toolkit';
 
-export function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
+export type Vector = ArrayLike<number>;
 
 export function computeSigmoid(logOdds: number): number {
   return 1 / (1 + Math.exp(-logOdds));
@@ -33,23 +31,4 @@ export function computeMeanVector(vectors: readonly Vector[]): number[] {
     { length: vectors[0]?.length ?? 0 },
     (_, index) => sumBy(vectors, vector => vector[index]!) / vectors.length,
   );
-}
-
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
-
-/** Returns the first item with the highest score, or undefined when `items` is empty. */
-export function findMaxBy<Item>(
-  items: Iterable<Item>,
-  getScore: (item: Item) => number,
-): Item | undefined {
-  let best: { item: Item; score: number } | undefined;
-  for (const item of items) {
-    const score = getScore(item);
-    if (!best || score > best.score) {
-      best = { item, score };
-    }
-  }
-  return best?.item;
 }

@@ -1,9 +1,9 @@
 import type { Basis } from '@tagworth/contract';
 import { median } from 'simple-statistics';
+import { clamp } from 'es-toolkit';
 import type { Catalog } from '../catalog/catalog';
 import type { BrandPosition, CatalogBrand, CatalogType } from '../catalog/catalog-entries';
 import type { ResolvedItem } from './item-resolver';
-import { clampValue } from './linear-model';
 
 export type PriceLevel = Basis['level'];
 
@@ -68,5 +68,5 @@ export function getCatalogNewPrice({ type, brandPosition, model }: ResolvedItem)
 
 /** Scales a log price for use as a feature: 0 at about $55, limited to the range that the sales cover. */
 export function getPriceTier(logPrice: number): number {
-  return clampValue((logPrice - 4) / 2, -1, 1.5);
+  return clamp((logPrice - 4) / 2, -1, 1.5);
 }

@@ -3,9 +3,10 @@ import {
   HIGH_CONFIDENCE_THRESHOLD,
   MEDIUM_CONFIDENCE_THRESHOLD,
 } from '@tagworth/contract';
+import { clamp } from 'es-toolkit';
 import { convertMonthToYear } from '../market/guide/price-guide';
 import type { ResolvedItem } from './item-resolver';
-import { clampValue, type Coefficients, createFeature, evaluateEffect } from './linear-model';
+import { type Coefficients, createFeature, evaluateEffect } from './linear-model';
 import type { PricePrediction } from './predict-price';
 
 export const CONFIDENCE_INTERCEPT = createFeature('confidence', 'all', 'intercept');
@@ -55,5 +56,5 @@ export function scoreConfidence(
     hasRecentSales(basis, currentYear) ? Infinity : HIGH_CONFIDENCE_THRESHOLD - 1,
     hasHiddenValue(item, basis) ? MEDIUM_CONFIDENCE_THRESHOLD - 1 : Infinity,
   );
-  return clampValue(Math.round(100 * probability), 1, maxScore);
+  return clamp(Math.round(100 * probability), 1, maxScore);
 }

@@ -1,6 +1,6 @@
 import type { Basis } from '@tagworth/contract';
 import { sum } from 'simple-statistics';
-import { groupBy } from '../market/group-by';
+import { groupBy } from '../common/grouping';
 import { isProductSummarySource, type PriceStatistic } from '../market/guide/price-guide';
 import { getCatalogLevel } from './catalog-prior';
 import type { ResolvedItem } from './item-resolver';

@@ -1,13 +1,8 @@
 import { type Condition, CONDITIONS } from '@tagworth/contract';
+import { clamp } from 'es-toolkit';
 import { getCatalogLevel } from './catalog-prior';
 import type { ResolvedItem } from './item-resolver';
-import {
-  clampValue,
-  type Coefficients,
-  createFeature,
-  type Effect,
-  evaluateEffect,
-} from './linear-model';
+import { type Coefficients, createFeature, type Effect, evaluateEffect } from './linear-model';
 import { getCatalogFacts, type PriceFacts } from './price-facts';
 
 // Model-estimated price factors. The fitted coefficients correct them where records allow.
@@ -52,7 +47,7 @@ export function getFactEffect(item: ResolvedItem, knownFacts: Partial<PriceFacts
   const catalogFacts = getCatalogFacts(item);
   const { storageGb, carrierLock, battery, metal } = { ...catalogFacts, ...knownFacts };
   const { group } = item.type;
-  const storageDoublings = clampValue(
+  const storageDoublings = clamp(
     Math.log2(storageGb / catalogFacts.storageGb),
     -MAX_STORAGE_DOUBLINGS,
     MAX_STORAGE_DOUBLINGS,

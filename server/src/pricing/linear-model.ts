@@ -24,10 +24,6 @@ export function evaluateEffect({ prior, features }: Effect, coefficients: Coeffi
   );
 }
 
-export function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 export interface WeightedValue {
   value: number;
   weight: number;

@@ -1,6 +1,7 @@
 import { sum } from 'simple-statistics';
+import { clamp } from 'es-toolkit';
+import { groupBy } from '../common/grouping';
 import { createNameKey } from '../catalog/normalize-text';
-import { groupBy } from '../market/group-by';
 import {
   createSubjectKey,
   type PriceGuide,
@@ -11,7 +12,6 @@ import {
 import type { PriceLevel } from './catalog-prior';
 import type { ResolvedItem } from './item-resolver';
 import {
-  clampValue,
   type Coefficients,
   evaluateEffect,
   getWeightedMean,
@@ -69,7 +69,7 @@ export class MarketEvidence {
       ({ statistic }) => statistic.kind !== 'retail',
     );
     const newestYear = Math.max(...entries.map(({ statistic }) => statistic.meanYear));
-    const targetYear = clampValue(newestYear, currentYear - CURRENT_PERIOD_YEARS, currentYear);
+    const targetYear = clamp(newestYear, currentYear - CURRENT_PERIOD_YEARS, currentYear);
 
     return [...groupBy(entries, entry => entry.source).values()].flatMap(sourceEntries => {
       const recordCount = sum(sourceEntries.map(({ statistic }) => statistic.recordCount));

@@ -1,5 +1,5 @@
 import type { Basis } from '@tagworth/contract';
-import { findBestScoring } from '../market/collections';
+import { maxBy } from 'es-toolkit';
 import { getCatalogLevel, getPriceTier } from './catalog-prior';
 import { describeBasis } from './describe-basis';
 import type { ItemDescription } from './item-description';
@@ -40,7 +40,7 @@ export function predictPrice(
   const [{ logPrice, evidence }] = levels;
   const catalogFacts = getCatalogFacts(item);
   const sales = evidence.filter(({ statistic }) => statistic.kind === 'sold');
-  const usualStorageGb = findBestScoring(sales, ({ weight }) => weight)?.statistic.storageGb;
+  const usualStorageGb = maxBy(sales, ({ weight }) => weight)?.statistic.storageGb;
   const facts = {
     ...catalogFacts,
     storageGb: usualStorageGb ?? catalogFacts.storageGb,

@@ -1,8 +1,8 @@
+import { clamp } from 'es-toolkit';
 import { getCatalogLevel } from './catalog-prior';
 import type { ItemDescription } from './item-description';
 import { isExactProduct, type ResolvedItem } from './item-resolver';
 import {
-  clampValue,
   type Coefficients,
   createFeature,
   type Effect,
@@ -71,5 +71,5 @@ export function evaluateWords(
   coefficients: Coefficients,
 ): number {
   const fittedEffect = evaluateEffect(getWordEffect(item, description), coefficients);
-  return clampValue(fittedEffect, -MAX_WORD_EFFECT, MAX_WORD_EFFECT);
+  return clamp(fittedEffect, -MAX_WORD_EFFECT, MAX_WORD_EFFECT);
 }

@@ -1,9 +1,10 @@
+import { sumBy } from 'es-toolkit';
 import {
   type Heads,
   type HeadScores,
   scoreHeads,
 } from '../../../src/identification/decision/coefficients';
-import { computeDotProduct, sumBy } from '../../../src/identification/math';
+import { computeDotProduct } from '../../../src/identification/math';
 import { addScaledVector, invertMatrix } from './invert-matrix';
 
 const RIDGE_PENALTY = 0.15;

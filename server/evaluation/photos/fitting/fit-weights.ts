@@ -1,5 +1,6 @@
+import { sumBy } from 'es-toolkit';
 import type { Features, Weights } from '../../../src/identification/decision/choice-model';
-import { computeDotProduct, computeSoftmax, sumBy } from '../../../src/identification/math';
+import { computeDotProduct, computeSoftmax } from '../../../src/identification/math';
 import { addScaledVector, invertMatrix } from './invert-matrix';
 
 const MAX_ITERATION_COUNT = 40;

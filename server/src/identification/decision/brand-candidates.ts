@@ -1,7 +1,7 @@
+import { maxBy, sumBy } from 'es-toolkit';
 import type { CatalogBrand, CatalogModel, CatalogType } from '../../catalog/catalog-entries';
 import type { PhotoEvidence } from '../evidence/evidence-collector';
 import type { PrintedName } from '../evidence/printed-names';
-import { findMaxBy, sumBy } from '../math';
 import type { Candidate, Features } from './choice-model';
 import { hasTitle, type TypeRanking } from './choose-type';
 import { describeMatch, measureTypeFit } from './describe-match';
@@ -36,7 +36,7 @@ function isTitleWord(brand: CatalogBrand, types: TypeRanking): boolean {
 function describeBrand(brand: CatalogBrand, evidence: PhotoEvidence, types: TypeRanking): Features {
   const brandName = evidence.brands.find(name => name.value === brand);
   const modelNames = evidence.models.filter(name => name.value.brand === brand);
-  const modelName = findMaxBy(modelNames, name => name.reliability);
+  const modelName = maxBy(modelNames, name => name.reliability);
   if (!brandName) {
     return {
       ...describeMatch(modelName!, evidence.lines),

@@ -1,9 +1,9 @@
+import { clamp, maxBy, sumBy } from 'es-toolkit';
 import type { CatalogType } from '../../catalog/catalog-entries';
 import { FACT_PROFILES, type TypeGroup } from '../../catalog/type-groups';
 import type { PhotoEvidence, TypeEvidence } from '../evidence/evidence-collector';
 import { isRatingPlate } from '../evidence/label-fields';
 import { findPlatform } from '../evidence/printed-facts';
-import { clamp, findMaxBy, sumBy } from '../math';
 import type { Candidate, Features, RankedCandidate } from './choice-model';
 import type { HeadScores } from './coefficients';
 import { measureBrandSupports, measureModelSupports } from './name-support';
@@ -73,7 +73,7 @@ export function chooseType(ranking: TypeRanking): TypeEvidence {
       utilities.set(type, (utilities.get(type) ?? 0) + probability * GENERAL_NAME_UTILITY ** depth);
     }
   }
-  return findMaxBy(ranking, ({ value }) => utilities.get(value.type) ?? 0)!.value;
+  return maxBy(ranking, ({ value }) => utilities.get(value.type) ?? 0)!.value;
 }
 
 export function findTypeEvidence(ranking: TypeRanking, type: CatalogType): TypeEvidence {

@@ -1,6 +1,6 @@
+import { sumBy } from 'es-toolkit';
 import type { CatalogType } from '../../catalog/catalog-entries';
 import type { PrintedName } from '../evidence/printed-names';
-import { sumBy } from '../math';
 import type { TextLine } from '../observation/photo-observation';
 import type { Features } from './choice-model';
 import type { TypeRanking } from './choose-type';

@@ -1,8 +1,8 @@
+import { sumBy } from 'es-toolkit';
 import type { CatalogType } from '../../catalog/catalog-entries';
 import { createNameKey } from '../../catalog/normalize-text';
 import type { CoverHeading } from '../evidence/cover-text';
 import type { PhotoEvidence } from '../evidence/evidence-collector';
-import { sumBy } from '../math';
 import { measureOffset } from '../observation/text-box-geometry';
 import type { Candidate } from './choice-model';
 import { hasTitle, type TypeRanking } from './choose-type';

@@ -1,9 +1,9 @@
+import { maxBy } from 'es-toolkit';
 import type { CatalogType } from '../../catalog/catalog-entries';
 import { createNameKey, tokenizeText } from '../../catalog/normalize-text';
 import type { PhotoEvidence } from '../evidence/evidence-collector';
 import { findCompanyName, isCareLabel, isRatingPlate } from '../evidence/label-fields';
 import { convertToTitleCase, ORDINARY_WORDS } from '../evidence/vocabulary';
-import { findMaxBy } from '../math';
 import type { TextLine } from '../observation/photo-observation';
 import type { Candidate } from './choice-model';
 import { hasTitle } from './choose-type';
@@ -56,7 +56,7 @@ export function listUnknownBrands(
 
 /** The largest text on the item, if it is a single word. */
 function findLogo(lines: TextLine[]): TextLine | undefined {
-  const largestLine = findMaxBy(
+  const largestLine = maxBy(
     lines.filter(line => /[a-z]{3}/i.test(line.text)),
     line => line.box.height,
   );

@@ -1,8 +1,9 @@
 import path from 'node:path';
 import { z } from 'zod';
-import { groupBy } from '../../market/group-by';
+import { sumBy } from 'es-toolkit';
+import { groupBy } from '../../common/grouping';
 import { IDENTIFICATION_DATA_DIRECTORY, readDataRows } from '../data-files';
-import { computeSoftmax, normalizeWeights, sumBy } from '../math';
+import { computeSoftmax, normalizeWeights } from '../math';
 import type { TypeCues } from './type-cues';
 
 const imageClassSchema = z.strictObject({

@@ -1,5 +1,5 @@
+import { groupBy } from '../../common/grouping';
 import type { CatalogModel, CatalogType } from '../../catalog/catalog-entries';
-import { groupBy } from '../../market/group-by';
 
 /** Stands for the models that the catalog lacks, so that a type with few has no dominant brand. */
 const UNLISTED_MODEL_COUNT = 40;

@@ -1,6 +1,6 @@
 import { MAX_MODEL_LENGTH } from '@tagworth/contract';
+import { maxBy, sumBy } from 'es-toolkit';
 import { tokenizeText } from '../../catalog/normalize-text';
-import { findMaxBy, sumBy } from '../math';
 import type { TextLine } from '../observation/photo-observation';
 import { findNextLine, groupIntoBlocks, joinLines } from './text-layout';
 import { CONNECTIVES, convertToTitleCase, GIVEN_NAMES, ORDINARY_WORDS } from './vocabulary';
@@ -49,7 +49,7 @@ export function findAuthor(headings: CoverHeading[], title: string): string | un
       heading.confidence >= MIN_AUTHOR_CONFIDENCE &&
       !title.includes(heading.text),
   );
-  return findMaxBy(names, heading => heading.lineHeight)?.text.replace(/^by /i, '');
+  return maxBy(names, heading => heading.lineHeight)?.text.replace(/^by /i, '');
 }
 
 /** True for a given name or initials, followed by a surname. */

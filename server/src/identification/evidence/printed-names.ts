@@ -1,8 +1,9 @@
+import { maxBy } from 'es-toolkit';
+import { groupBy } from '../../common/grouping';
 import type { Catalog } from '../../catalog/catalog';
 import type { CatalogBrand, CatalogModel } from '../../catalog/catalog-entries';
 import { tokenizeText } from '../../catalog/normalize-text';
-import { groupBy } from '../../market/group-by';
-import { computeSigmoid, findMaxBy } from '../math';
+import { computeSigmoid } from '../math';
 import type { TextLine } from '../observation/photo-observation';
 import { FuzzyNameIndex, type NameMatch } from './fuzzy-name-index';
 import { findNextLine, joinLines, removeDuplicateLines } from './text-layout';
@@ -96,7 +97,7 @@ export class PrintedNameFinder {
 
 /** An ordinary word that has a line to itself can still belong to a stacked slogan: MIND / THE / GAP. */
 function selectBestMatch<Value>(matches: PrintedName<Value>[]): PrintedName<Value> {
-  const best = findMaxBy(matches, name => name.reliability)!;
+  const best = maxBy(matches, name => name.reliability)!;
   const isInStackedSlogan =
     best.isOrdinaryWord && matches.some(name => name.isInSlogan && name.tokens.includes('the'));
   return { ...best, isInSlogan: best.isInSlogan || isInStackedSlogan };

@@ -1,4 +1,4 @@
-import { findMaxBy } from '../math';
+import { maxBy } from 'es-toolkit';
 import type { TextLine } from '../observation/photo-observation';
 import { containsCenter, measureOffset } from '../observation/text-box-geometry';
 
@@ -29,7 +29,7 @@ export function removeDuplicateLines(lines: TextLine[]): TextLine[] {
 export function findNextLine(line: TextLine, lines: TextLine[]): TextLine | undefined {
   const sameRow = lines.filter(other => isNextInRow(line, other));
   const candidates = sameRow.length > 0 ? sameRow : lines.filter(other => isInNextRow(line, other));
-  return findMaxBy(candidates, other => -measureOffset(line.box, other.box).along);
+  return maxBy(candidates, other => -measureOffset(line.box, other.box).along);
 }
 
 /** Groups neighboring lines for which `canJoin` holds into blocks, each in reading order. */

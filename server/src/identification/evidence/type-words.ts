@@ -1,5 +1,5 @@
+import { sumBy } from 'es-toolkit';
 import { createNameKey } from '../../catalog/normalize-text';
-import { sumBy } from '../math';
 import { listSpans } from './fuzzy-name-index';
 import type { Phrase } from './printed-names';
 import type { TypeCues } from './type-cues';

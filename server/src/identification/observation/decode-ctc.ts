@@ -1,4 +1,4 @@
-import { sumBy } from '../math';
+import { sumBy } from 'es-toolkit';
 import type { TextLine } from './photo-observation';
 
 export type Reading = Pick<TextLine, 'text' | 'confidence'>;

@@ -1,4 +1,4 @@
-import { findMaxBy, sumBy } from '../math';
+import { maxBy, sumBy } from 'es-toolkit';
 import type { Grid } from './image-operations';
 import type { TextBox } from './photo-observation';
 
@@ -69,7 +69,7 @@ function findOutline(pixels: number[], mapWidth: number): Point[] {
 
 function fitMinimumAreaBox(points: Point[]): TextBox {
   const boxes = CANDIDATE_ANGLES.map(angle => fitBoxAtAngle(points, angle));
-  return findMaxBy(boxes, box => -box.width * box.height)!;
+  return maxBy(boxes, box => -box.width * box.height)!;
 }
 
 function fitBoxAtAngle(points: Point[], angle: number): TextBox {

@@ -1,4 +1,4 @@
-import { findMaxBy } from '../math';
+import { maxBy } from 'es-toolkit';
 import type { Reading } from './decode-ctc';
 import type { TextBox } from './photo-observation';
 import { containsCenter } from './text-box-geometry';
@@ -37,7 +37,7 @@ export class LineReader {
       if (length <= remainingLength) {
         const attempts = await this.readInBothDirections(box);
         remainingLength -= attempts.length * length;
-        this.addReading(findMaxBy(attempts, scoreReading)!);
+        this.addReading(maxBy(attempts, scoreReading)!);
       }
     }
   }

@@ -1,6 +1,6 @@
 import type { Color } from '@tagworth/contract';
+import { maxBy } from 'es-toolkit';
 import type { RgbImage } from '../identification';
-import { findMaxBy } from '../math';
 import { createPipeline, type Grid, renderPipeline, sampleGrid } from './image-operations';
 
 const THUMBNAIL_EDGE = 48;
@@ -35,7 +35,7 @@ export async function measureColor(image: RgbImage, saliency: Grid): Promise<Col
     votes.set(color, (votes.get(color) ?? 0) + weight);
     totalWeight += weight;
   }
-  const [color, weight] = findMaxBy(votes, ([, colorWeight]) => colorWeight)!;
+  const [color, weight] = maxBy([...votes], ([, colorWeight]) => colorWeight)!;
   return weight > totalWeight * MIN_COLOR_SHARE ? color : null;
 }
 

@@ -1,5 +1,5 @@
+import { clamp } from 'es-toolkit';
 import type { RgbImage } from '../identification';
-import { clamp } from '../math';
 import { interpolate, type Size } from './image-operations';
 import type { TextBox } from './photo-observation';
 

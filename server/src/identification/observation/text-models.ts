@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { InferenceSession } from 'onnxruntime-node';
+import { clamp } from 'es-toolkit';
 import type { RgbImage } from '../identification';
-import { clamp } from '../math';
 import { decodeCtc, type Reading } from './decode-ctc';
 import { findTextBoxes } from './find-text-boxes';
 import { createPipeline, cropForNetwork, type Region, renderPipeline } from './image-operations';

@@ -1,10 +1,11 @@
 import { MARKETPLACE_NAMES } from '@tagworth/contract';
 import { chunk, linearRegression, logit, median } from 'simple-statistics';
+import { clamp } from 'es-toolkit';
+import { groupBy } from '../../common/grouping';
 import { CONFIDENCE_INTERCEPT, CONFIDENCE_SLOPE } from '../../pricing/confidence';
 import { FeatureMap } from '../../pricing/feature-map';
 import { evaluateState } from '../../pricing/item-effects';
 import {
-  clampValue,
   type Coefficients,
   type Effect,
   evaluateEffect,
@@ -12,7 +13,6 @@ import {
 } from '../../pricing/linear-model';
 import { MarketEvidence } from '../../pricing/market-evidence';
 import { predictPrice } from '../../pricing/predict-price';
-import { groupBy } from '../group-by';
 import { convertMonthToYear } from '../guide/price-guide';
 import type { MatchedRecord, StoredRecord } from '../record-matcher';
 import type { Fold } from './guide-fitter';
@@ -109,7 +109,7 @@ function fitHitRate(errors: readonly HeldOutError[], spreadCoefficients: Coeffic
       );
       return [
         getWeightedMean(bin.map(({ logSpread, weight }) => ({ value: logSpread, weight }))),
-        logit(clampValue(hitRate, 0.01, 0.99)),
+        logit(clamp(hitRate, 0.01, 0.99)),
       ];
     }),
   );

@@ -1,6 +1,6 @@
 import { crc32 } from 'node:zlib';
+import { groupBy } from '../../common/grouping';
 import { createNameKey } from '../../catalog/normalize-text';
-import { groupBy } from '../group-by';
 import type { MatchedRecord, StoredRecord } from '../record-matcher';
 
 export const FOLD_COUNT = 5;

@@ -1,6 +1,6 @@
+import { groupBy } from '../../common/grouping';
 import { FeatureMap } from '../../pricing/feature-map';
 import type { CatalogMatchers } from '../catalog-matchers';
-import { groupBy } from '../group-by';
 import type { PriceGuide, SourceStatistics } from '../guide/price-guide';
 import { isPublishable } from '../guide/publication-rules';
 import { SourceSummarizer } from '../guide/source-summarizer';

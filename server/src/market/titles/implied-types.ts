@@ -1,8 +1,8 @@
+import { maxBy } from 'es-toolkit';
+import { groupBy } from '../../common/grouping';
 import type { Catalog } from '../../catalog/catalog';
 import type { CatalogBrand, CatalogType } from '../../catalog/catalog-entries';
 import { tokenizeText } from '../../catalog/normalize-text';
-import { findBestScoring } from '../collections';
-import { groupBy } from '../group-by';
 import type { Mention } from './phrase-index';
 
 /** Nouns too ambiguous to be catalog aliases, with the type that they usually mean. */
@@ -90,7 +90,7 @@ export class ImpliedTypeFinder {
       const brandTypes = names.filter(name => isMadeBy(name, brands));
       const type =
         namedTypes[0]?.type ??
-        findBestScoring(brandTypes, name => getBrandPopularity(name.type, brands))?.type ??
+        maxBy(brandTypes, name => getBrandPopularity(name.type, brands))?.type ??
         this.usualTypesByNoun.get(token) ??
         this.usualTypesByNoun.get(token.replace(/s$/, ''));
       return type ? [{ value: type, start, end: start + 1 }] : [];

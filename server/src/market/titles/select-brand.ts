@@ -1,7 +1,7 @@
 import type { Category } from '@tagworth/contract';
+import { maxBy } from 'es-toolkit';
 import type { Catalog } from '../../catalog/catalog';
 import type { CatalogBrand, CatalogType } from '../../catalog/catalog-entries';
-import { findBestScoring } from '../collections';
 import { type Mention } from './phrase-index';
 
 function listBrandTypes(catalog: Catalog, brand: CatalogBrand): CatalogType[] {
@@ -48,7 +48,7 @@ export function inferBrandType(
   const candidates = listBrandTypes(catalog, brand).filter(
     type => categoryHint === null || type.category === categoryHint,
   );
-  return findBestScoring(
+  return maxBy(
     candidates,
     type =>
       type.popularity +

@@ -1,6 +1,6 @@
 import type { Category } from '@tagworth/contract';
+import { maxBy } from 'es-toolkit';
 import type { CatalogModel, CatalogType } from '../../catalog/catalog-entries';
-import { findBestScoring } from '../collections';
 import { createNameKey } from '../../catalog/normalize-text';
 import type { CatalogMentions } from './catalog-mentions';
 import { isCompatibilityTarget } from './find-companion';
@@ -81,7 +81,7 @@ export function selectModelMention(
   mentions: Mention<CatalogModel>[],
   namedType: CatalogType | undefined,
 ): Mention<CatalogModel> | undefined {
-  return findBestScoring(
+  return maxBy(
     removeNestedMentions(mentions),
     mention =>
       10 * Number(!mention.value.flags.includes('product_line')) +

@@ -1,6 +1,6 @@
 import type { Category } from '@tagworth/contract';
+import { maxBy } from 'es-toolkit';
 import type { CatalogType } from '../../catalog/catalog-entries';
-import { findBestScoring } from '../collections';
 import type { CatalogMentions } from './catalog-mentions';
 import { getSpanLength, type Mention } from './phrase-index';
 import { COMPATIBILITY_WORDS, INCLUSION_WORDS } from './title-vocabulary';
@@ -63,7 +63,7 @@ export function selectTypeMention(
 ): Mention<CatalogType> | undefined {
   const subjectEnd = findSubjectEnd(tokens);
 
-  return findBestScoring(types, mention => {
+  return maxBy(types, mention => {
     const type = mention.value;
     const others = types.filter(other => other !== mention);
     const modifiesNextNoun = others.some(

@@ -12,3 +12,12 @@ export function groupBy<Item, Key>(
   }
   return groups;
 }
+
+/** Keeps the first `maxCount` items with each key. */
+export function takeFromEachGroup<Item>(
+  items: Iterable<Item>,
+  getKey: (item: Item) => unknown,
+  maxCount: number,
+): Item[] {
+  return [...groupBy(items, getKey).values()].flatMap(group => group.slice(0, maxCount));
+}
