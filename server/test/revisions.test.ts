@@ -1,4 +1,5 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { PriceEstimator } from '../src/pricing/price-estimate';
 import { startTestServer, type TestServer } from './support/test-server';
 
 let server: TestServer;
@@ -81,6 +82,15 @@ describe('POST /valuations/reprice', () => {
   ])('rejects an invalid %s by name', async (fieldName, edits) => {
     const { body } = await device.repriceValuation(valuation, edits).expect(400);
     expect(body).toEqual({ code: 'invalid_request', message: expect.stringContaining(fieldName) });
+  });
+
+  it('responds 404 when the scan is deleted while it is being priced', async () => {
+    const priceEstimator = server.app.get(PriceEstimator);
+    vi.spyOn(priceEstimator, 'estimatePrice').mockImplementationOnce(async query => {
+      await device.http.delete(`/valuations/${valuation.id}`);
+      return priceEstimator.estimatePrice(query);
+    });
+    expect((await device.repriceValuation(valuation)).status).toBe(404);
   });
 
   it("responds 404 for another device's valuation", async () => {

@@ -46,11 +46,13 @@ export class RevisionsService {
       identification,
       snapshot,
     };
-    await runWithDeviceLock(this.dataSource, device, async manager => {
-      // The scan may have been deleted since it was read.
-      await getOwnedValuation(manager, device, previous.id);
-      await manager.insert(ValuationEntity, valuation);
-    });
+    try {
+      await this.dataSource.manager.insert(ValuationEntity, valuation);
+    } catch (error) {
+      // Responds 404 when the cause is that the scan was deleted since it was read.
+      await getOwnedValuation(this.dataSource.manager, device, previous.id);
+      throw error;
+    }
     return this.valuationFactory.createResponse(valuation);
   }
 
