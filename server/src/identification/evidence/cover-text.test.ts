@@ -32,6 +32,17 @@ describe('findCoverHeadings', () => {
     expect(findHeadingTexts(lines)).toEqual(['Sapiens', 'A Brief History']);
   });
 
+  it.each(['Oxford University Press', 'Suhrkamp Verlag', 'Éditions Gallimard'])(
+    'drops the publisher "%s"',
+    text => {
+      expect(findHeadingTexts(createLines(text))).toEqual([]);
+    },
+  );
+
+  it('keeps an opening parenthesis', () => {
+    expect(findHeadingTexts(createLines('(500) Days of Summer'))).toEqual(['(500) Days of Summer']);
+  });
+
   it('drops blurbs and format banners', () => {
     expect(findHeadingTexts(createLines('The Sunday Times Bestseller', 'DVD VIDEO'))).toEqual([]);
   });

@@ -13,6 +13,8 @@ const MIN_AUTHOR_CONFIDENCE = 0.9;
 
 const BLURB_PATTERN =
   /best ?sell|new york times|author of|\bedition\b|^a novel|winner|foreword|million copies|isbn|www\.|\.com/i;
+const PUBLISHER_PATTERN =
+  /publish(ers|ing)|university press|editorial|ediciones|editora|editore|edizioni|[eé]ditions|verlag|uitgeverij|wydawnictwo/i;
 /** Format and platform banners, which fill a line of their own. */
 const BANNER_PATTERN =
   /^(?:dvd(?:video)?|bluray(?:disc)?|playstation\d?|ps\d|xbox(?:360|one|live)?|nintendo(?:switch|64|3?ds|gamecube)?|wiiu?|gameboy(?:color|advance)?|widescreen|ean|upc|pal|ntsc|stereo|basic|stage\d|\d+hp|hp\d*)$/;
@@ -31,6 +33,7 @@ export function findCoverHeadings(lines: TextLine[]): CoverHeading[] {
     ({ text, confidence }) =>
       confidence >= MIN_LINE_CONFIDENCE &&
       !BLURB_PATTERN.test(text) &&
+      !PUBLISHER_PATTERN.test(text) &&
       !BANNER_PATTERN.test(tokenizeText(text).join('')),
   );
   const bylines = headingLines
@@ -100,7 +103,7 @@ function getHeightRatio(line: TextLine, other: TextLine): number {
 function createHeading(lines: TextLine[]): CoverHeading {
   const text = convertToTitleCase(joinLines(lines))
     .replace(/(?<=\p{L}{2}) ?& ?/gu, ' & ')
-    .replace(/^[^\p{L}\d]+|[^\p{L}\d!?)]+$/gu, '');
+    .replace(/^[^\p{L}\d(]+|[^\p{L}\d!?)]+$/gu, '');
   return {
     text,
     lines,
