@@ -23,3 +23,7 @@ export function isCloseUpUseful(valuation: SavedValuation): boolean {
   const limitsConfidence = confidenceLimiters.some(limiter => LABEL_LIMITERS.includes(limiter));
   return closeUpsLeft > 0 && (hasUnreviewedGap || limitsConfidence);
 }
+
+export function isTypeUncertain({ confidenceLimiters }: Valuation): boolean {
+  return confidenceLimiters.includes('type_uncertain');
+}

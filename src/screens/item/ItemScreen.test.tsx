@@ -86,6 +86,12 @@ describe('re-pricing', () => {
     expect(await screen.findByRole('heading', { name: 'Casio G-Shock DW-5600' })).toBeOnTheScreen();
   });
 
+  test('offers the alternatives above the price when the type is uncertain', async () => {
+    await openItem(services, createPricedItem({ confidenceLimiters: ['type_uncertain'] }));
+    const [firstLabel] = screen.getAllByText(/^(Is it one of these\?|Resale range)$/);
+    expect(firstLabel).toHaveTextContent('Is it one of these?');
+  });
+
   test('confirms the details', async () => {
     await openItem(services, createPricedItem());
     await pressControl('Looks right');

@@ -6,7 +6,7 @@ import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-na
 import { ButtonRow, Screen } from '../../components/common';
 import { ConfidenceGauge, LostValuationNotice, PriceSummary } from '../../components/valuation';
 import { SPACING } from '../../config';
-import type { PricedItem } from '../../domain';
+import { isTypeUncertain, type PricedItem } from '../../domain';
 import {
   type ItemChanges,
   useErrorMessage,
@@ -21,6 +21,7 @@ import { ListingsTab } from '../listing/ListingsTab';
 import { ReportTab } from '../report/ReportTab';
 import { ShareTab } from '../share/ShareTab';
 import { WhereToSellTab } from '../whereToSell/WhereToSellTab';
+import { AlternativeChips } from './AlternativeChips';
 import { IdentitySection } from './IdentitySection';
 import { ItemActions } from './ItemActions';
 import { ItemHeader } from './ItemHeader';
@@ -57,6 +58,8 @@ export const PricedItemView = ({ item }: { item: PricedItem }) => {
         }
       },
     });
+
+  const repriceProps = { item, canReprice, onReprice: repriceItem };
 
   // Leaving this screen first keeps a run of scans from stacking up.
   const scanNextItem = () => {
@@ -100,6 +103,8 @@ export const PricedItemView = ({ item }: { item: PricedItem }) => {
         <ItemHeroPhoto item={item} aspectRatio={1.8}>
           <ConfidenceGauge confidence={valuation.confidence} />
         </ItemHeroPhoto>
+        {/* The price depends on the type, so an uncertain type is questioned above it. */}
+        {isTypeUncertain(valuation) && <AlternativeChips {...repriceProps} />}
         <View aria-busy={isPending} style={isPending && styles.pending}>
           <PriceSummary valuation={valuation} />
         </View>
@@ -108,8 +113,8 @@ export const PricedItemView = ({ item }: { item: PricedItem }) => {
       <ItemTabs activeTab={activeTab} onChange={setActiveTab} scrollRef={scrollRef}>
         {activeTab === 'details' && (
           <View style={styles.details}>
-            <IdentitySection item={item} canReprice={canReprice} onReprice={repriceItem} />
-            <PriceQuestionsSection item={item} canReprice={canReprice} onReprice={repriceItem} />
+            <IdentitySection {...repriceProps} />
+            <PriceQuestionsSection {...repriceProps} />
             <ItemActions item={item} />
             <PriceBasisSection valuation={valuation} />
           </View>
