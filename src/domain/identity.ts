@@ -24,6 +24,6 @@ export function isCloseUpUseful(valuation: SavedValuation): boolean {
   return closeUpsLeft > 0 && (hasUnreviewedGap || limitsConfidence);
 }
 
-export function isTypeUncertain({ confidenceLimiters }: Valuation): boolean {
+export function isTypeUncertain({ confidenceLimiters }: SavedValuation): boolean {
   return confidenceLimiters.includes('type_uncertain');
 }
