@@ -12,6 +12,8 @@ export interface DatedRate {
 @Injectable()
 export class RatesService {
   private readonly rateTables: Repository<RateTableEntity>;
+  // A stored table never changes, so only the question of which is latest needs a query every time.
+  private lastReadTable?: RateTable;
 
   constructor(dataSource: DataSource) {
     this.rateTables = dataSource.getRepository(RateTableEntity);
@@ -19,6 +21,9 @@ export class RatesService {
 
   /** Returns the table of `date`, or the latest one when `date` is omitted. */
   async getTable(date?: string): Promise<RateTable> {
+    if (date && this.lastReadTable?.date === date) {
+      return this.lastReadTable;
+    }
     const [table] = await this.rateTables.find({
       where: date ? { date } : {},
       order: { date: 'DESC' },
@@ -27,7 +32,8 @@ export class RatesService {
     if (!table) {
       throw new ApiException('invalid_request', `No rate table is dated ${date}.`);
     }
-    return { date: table.date, rates: table.rates };
+    this.lastReadTable = { date: table.date, rates: table.rates };
+    return this.lastReadTable;
   }
 
   async getRate(currency: Currency, date?: string): Promise<DatedRate> {
