@@ -4,6 +4,7 @@ import {
   MEDIUM_CONFIDENCE_THRESHOLD,
 } from '@tagworth/contract';
 import { clamp } from 'es-toolkit';
+import { computeSigmoid } from '../common/math';
 import { convertMonthToYear } from '../market/guide/price-guide';
 import type { ResolvedItem } from './item-resolver';
 import { type Coefficients, createFeature, evaluateEffect } from './linear-model';
@@ -24,7 +25,7 @@ export function getPriceProbability(
     CONFIDENCE_INTERCEPT,
     { ...CONFIDENCE_SLOPE, value: evaluateEffect(spreadEffect, coefficients) },
   ];
-  return 1 / (1 + Math.exp(-evaluateEffect({ prior: 0, features }, coefficients)));
+  return computeSigmoid(evaluateEffect({ prior: 0, features }, coefficients));
 }
 
 export function hasRecentRecords(

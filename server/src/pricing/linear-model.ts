@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import type { FeatureKey, FeatureMap } from './feature-map';
 
 export interface Feature extends FeatureKey {
@@ -30,9 +31,9 @@ export interface WeightedValue {
 }
 
 export function sumWeights(values: readonly Pick<WeightedValue, 'weight'>[]): number {
-  return values.reduce((sum, { weight }) => sum + weight, 0);
+  return sumBy(values, ({ weight }) => weight);
 }
 
 export function getWeightedMean(values: readonly WeightedValue[]): number {
-  return values.reduce((sum, { value, weight }) => sum + value * weight, 0) / sumWeights(values);
+  return sumBy(values, ({ value, weight }) => value * weight) / sumWeights(values);
 }

@@ -4,7 +4,7 @@ import {
   type HeadScores,
   scoreHeads,
 } from '../../../src/identification/decision/coefficients';
-import { computeDotProduct } from '../../../src/identification/math';
+import { computeDotProduct } from '../../../src/common/math';
 import { addScaledVector, invertMatrix } from './invert-matrix';
 
 const RIDGE_PENALTY = 0.15;

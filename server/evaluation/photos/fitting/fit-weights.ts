@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import type { Features, Weights } from '../../../src/identification/decision/choice-model';
-import { computeDotProduct, computeSoftmax } from '../../../src/identification/math';
+import { computeDotProduct, computeSoftmax } from '../../../src/common/math';
 import { addScaledVector, invertMatrix } from './invert-matrix';
 
 const MAX_ITERATION_COUNT = 40;

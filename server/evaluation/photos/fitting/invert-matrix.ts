@@ -1,4 +1,4 @@
-import type { Vector } from '../../../src/identification/math';
+import type { Vector } from '../../../src/common/math';
 
 /** Gauss-Jordan elimination. `matrix` must be positive definite, which makes pivoting unnecessary. */
 export function invertMatrix(matrix: readonly Vector[]): Float64Array[] {

@@ -1,4 +1,4 @@
-import { computeSigmoid, computeSoftmax } from '../math';
+import { computeSigmoid, computeSoftmax } from '../../common/math';
 
 export type Features = Record<string, number | boolean>;
 /** Fitted weights by feature name. A feature without a weight has no effect. */

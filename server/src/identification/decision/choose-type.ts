@@ -1,4 +1,5 @@
 import { clamp, maxBy, sumBy } from 'es-toolkit';
+import { logit } from 'simple-statistics';
 import type { CatalogType } from '../../catalog/catalog-entries';
 import { FACT_PROFILES, type TypeGroup } from '../../catalog/type-groups';
 import type { PhotoEvidence, TypeEvidence } from '../evidence/evidence-collector';
@@ -91,7 +92,7 @@ export function sumTypeProbability(ranking: TypeRanking, type: CatalogType): num
 export function describeTypeChoice(ranking: TypeRanking, choice: CatalogType): Features {
   const computeLogOdds = (type: CatalogType) => {
     const probability = clamp(sumTypeProbability(ranking, type), 0.001, 0.999);
-    return Math.log(probability / (1 - probability));
+    return logit(probability);
   };
   const { lineage } = findTypeEvidence(ranking, choice);
   return {

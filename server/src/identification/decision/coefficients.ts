@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { IDENTIFICATION_DATA_DIRECTORY } from '../data-files';
-import { computeDotProduct } from '../math';
+import { computeDotProduct } from '../../common/math';
 
 export const COEFFICIENTS_PATH = path.join(IDENTIFICATION_DATA_DIRECTORY, 'coefficients.json');
 

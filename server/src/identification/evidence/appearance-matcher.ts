@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { sumBy } from 'es-toolkit';
 import { groupBy } from '../../common/grouping';
 import { IDENTIFICATION_DATA_DIRECTORY, readDataRows } from '../data-files';
-import { computeSoftmax, normalizeWeights } from '../math';
+import { computeSoftmax, normalizeWeights } from '../../common/math';
 import type { TypeCues } from './type-cues';
 
 const imageClassSchema = z.strictObject({

@@ -1,6 +1,6 @@
 import type { Catalog } from '../../catalog/catalog';
 import type { CatalogBrand, CatalogModel, CatalogType } from '../../catalog/catalog-entries';
-import { computeDotProduct } from '../math';
+import { computeDotProduct } from '../../common/math';
 import type { PhotoObservation, TextLine } from '../observation/photo-observation';
 import { AppearanceMatcher, readImageClasses, type TypeAppearance } from './appearance-matcher';
 import { type BrandShare, findCommonBrands } from './common-brands';

@@ -3,7 +3,7 @@ import { groupBy } from '../../common/grouping';
 import type { Catalog } from '../../catalog/catalog';
 import type { CatalogBrand, CatalogModel } from '../../catalog/catalog-entries';
 import { tokenizeText } from '../../catalog/normalize-text';
-import { computeSigmoid } from '../math';
+import { computeSigmoid } from '../../common/math';
 import type { TextLine } from '../observation/photo-observation';
 import { FuzzyNameIndex, type NameMatch } from './fuzzy-name-index';
 import { findNextLine, joinLines, removeDuplicateLines } from './text-layout';

@@ -1,6 +1,6 @@
 import type { InferenceSession } from 'onnxruntime-node';
 import type { RgbImage } from '../identification';
-import { computeMeanVector } from '../math';
+import { computeMeanVector } from '../../common/math';
 import {
   cropForNetwork,
   FULL_REGION,

@@ -1,4 +1,5 @@
 import sharp, { type Sharp } from 'sharp';
+import { clamp } from 'es-toolkit';
 import type { RgbImage } from '../identification';
 
 export interface Size {
@@ -51,8 +52,8 @@ function roundToStride(length: number): number {
 
 /** Interpolates `grid` bilinearly at a position given in fractions of its width and height. */
 export function sampleGrid({ values, width, height }: Grid, x: number, y: number): number {
-  const column = Math.min(Math.max(x * width - 0.5, 0), width - 1);
-  const row = Math.min(Math.max(y * height - 0.5, 0), height - 1);
+  const column = clamp(x * width - 0.5, 0, width - 1);
+  const row = clamp(y * height - 0.5, 0, height - 1);
   const sampleRow = (rowIndex: number) =>
     interpolate(
       values[rowIndex * width + Math.floor(column)]!,

@@ -1,7 +1,7 @@
 import type { InferenceSession } from 'onnxruntime-node';
 import { sumBy } from 'es-toolkit';
 import type { RgbImage } from '../identification';
-import { computeSoftmax } from '../math';
+import { computeSoftmax } from '../../common/math';
 import { type Classification, classifyView } from './classify-image';
 import { FULL_REGION, sampleGrid } from './image-operations';
 

@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import { computeSoftmax } from '../math';
+import { computeSoftmax } from '../../common/math';
 import { FULL_REGION, type Grid, type Region, type Size } from './image-operations';
 
 const MIN_CLASS_PROBABILITY = 0.005;

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sum, sumBy } from 'es-toolkit';
 
 export type Vector = ArrayLike<number>;
 
@@ -14,7 +14,7 @@ export function computeSoftmax(logits: Vector, temperature = 1): number[] {
 
 /** Scales non-negative weights so that they sum to 1. */
 export function normalizeWeights(weights: number[]): number[] {
-  const total = weights.reduce((sum, weight) => sum + weight, 0);
+  const total = sum(weights);
   return weights.map(weight => weight / total);
 }
 
